@@ -1,0 +1,1 @@
+export const calculation = {} as const;

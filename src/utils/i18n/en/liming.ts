@@ -1,0 +1,1 @@
+export const liming = {} as const;

@@ -1,0 +1,4 @@
+import type { crops as en } from '../en/crops';
+import type { Translation } from '../translation';
+
+export const crops: Translation<typeof en> = {};
