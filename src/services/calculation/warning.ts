@@ -1,0 +1,7 @@
+import { z } from 'zod';
+
+/** A warning never changes a dose. It appears on screen and in the report. */
+export const warningSchema = z.discriminatedUnion('code', [
+  z.object({ code: z.literal('exceedsMaxV'), projectedV: z.number(), maxV: z.number() }),
+]);
+export type Warning = z.infer<typeof warningSchema>;

@@ -1,0 +1,14 @@
+import type { StoredValue } from '../services/platform/settingsStorage';
+import type { EditorDraft } from '../services/records/editorDraft';
+
+export async function createDraftStore(storedDraft: StoredValue<EditorDraft>) {
+  let currentDraft = await storedDraft.read();
+
+  function setDraft(draft: EditorDraft | undefined): void {
+    currentDraft = draft;
+    // The draft is a second copy of the open form, so a failed write loses nothing on screen.
+    (draft ? storedDraft.write(draft) : storedDraft.remove()).catch(() => undefined);
+  }
+
+  return { getDraft: () => currentDraft, setDraft };
+}
