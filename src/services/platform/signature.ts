@@ -14,5 +14,5 @@ export interface SignaturePicker {
 
 export interface SignatureCapture {
   /** Resolves a PNG data URI of a mounted drawing. Rejects on a failure or a timeout. */
-  capturePng(svg: Svg): Promise<string>;
+  capturePng(svg: Pick<Svg, 'toDataURL'>): Promise<string>;
 }
