@@ -1,0 +1,50 @@
+import type { Locale } from '../../utils/i18n/locale';
+import { classifyFertility, type Classification } from '../fertility/classifyFertility';
+import { FERTILITY_ATTRIBUTES, type FertilityAttribute } from '../fertility/fertilityAttribute';
+import type { Sample } from '../records/sample';
+import type { SoilAnalysis, SoilAttribute } from '../soil/analysis';
+import { formatFertilityClass } from './formatFertilityClass';
+import { formatFertilityValue } from './formatFertilityValue';
+import type { FormattedValue } from './formatSoilValue';
+
+/** The text of one bar, for the screen and for the report. */
+export interface FertigramRow {
+  attribute: FertilityAttribute;
+  classification: Classification;
+  symbol: string;
+  name: string;
+  /** How pH or P was measured: "in water", "Mehlich-1". */
+  method?: string;
+  value?: FormattedValue;
+  /** The name of the class, "no class" or "no data". */
+  classLabel: string;
+}
+
+export function formatLabMethod(
+  attribute: FertilityAttribute | SoilAttribute,
+  { pH, pHMethod, P, pExtractor }: SoilAnalysis,
+  { t }: Locale,
+): string | undefined {
+  if (attribute === 'pH' && pH !== undefined && pHMethod) return t(`soil.pHMethod.${pHMethod}`);
+  if (attribute === 'P' && P !== undefined && pExtractor) return t(`soil.pExtractor.${pExtractor}`);
+  return undefined;
+}
+
+export function formatFertigramRows(
+  { analysis, unitPrefs }: Pick<Sample, 'analysis' | 'unitPrefs'>,
+  locale: Locale,
+): FertigramRow[] {
+  const fertility = classifyFertility(analysis);
+  return FERTILITY_ATTRIBUTES.map((attribute) => {
+    const classification = fertility[attribute];
+    return {
+      attribute,
+      classification,
+      symbol: locale.t(`soil.symbol.${attribute}`),
+      name: locale.t(`soil.name.${attribute}`),
+      method: formatLabMethod(attribute, analysis, locale),
+      value: formatFertilityValue(attribute, classification, unitPrefs, locale),
+      classLabel: formatFertilityClass(classification, locale),
+    };
+  });
+}
