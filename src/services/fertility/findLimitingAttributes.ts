@@ -13,3 +13,7 @@ export function findLimitingAttributes(
     });
   return { critical: findByRating('critical'), poor: findByRating('poor') };
 }
+
+export function countClassifiedAttributes(fertility: Fertility): number {
+  return Object.values(fertility).filter(({ status }) => status === 'classified').length;
+}
