@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './dev/server/findChromium';
+
+const port = process.env.PREVIEW_PORT ?? '8181';
+const baseURL = `http://localhost:${port}`;
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '**/*.spec.ts',
+  forbidOnly: Boolean(process.env.CI),
+  workers: 1,
+  reporter: 'list',
+  // The first test also waits for Metro to build the bundle, which is slow on two cores.
+  timeout: 240_000,
+  expect: { timeout: 20_000 },
+  use: {
+    baseURL,
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    navigationTimeout: 200_000,
+    screenshot: 'only-on-failure',
+  },
+  webServer: {
+    command: `node scripts/runExpo.js start dev --web --localhost --port ${port}`,
+    cwd: __dirname,
+    url: baseURL,
+    reuseExistingServer: !process.env.CI,
+    timeout: 120_000,
+  },
+});
