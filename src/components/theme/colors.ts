@@ -52,3 +52,7 @@ export const DARK_COLORS: Colors = {
     excellent: { bar: '#559FDC', fill: '#122F47', text: '#A6D0F5' },
   },
 };
+
+export type ColorName = {
+  [Name in keyof Colors]: Colors[Name] extends string ? Name : never;
+}[keyof Colors];

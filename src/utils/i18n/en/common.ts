@@ -23,6 +23,21 @@ export const common = {
     title: 'Could not load this',
     message: 'Your data has not been changed. Try again.',
   },
+  failure: {
+    unreadableData: {
+      title: 'Could not open your data',
+      message: 'Nothing was erased. Check that the phone has free storage, then try again.',
+    },
+    newerData: {
+      title: 'Update Solalvo',
+      message:
+        'Your data was saved by a newer version of the app and is untouched. Update the app to open it.',
+    },
+    renderError: {
+      title: 'Something went wrong',
+      message: 'This screen could not be shown. Your saved samples and reports are safe.',
+    },
+  },
   sampleDeleted: {
     title: 'This sample was deleted',
     message: 'Its recommendations and reports were deleted with it.',

@@ -26,6 +26,21 @@ export const common: Translation<typeof en> = {
     title: 'Não foi possível carregar',
     message: 'Seus dados não foram alterados. Tente de novo.',
   },
+  failure: {
+    unreadableData: {
+      title: 'Não foi possível abrir seus dados',
+      message: 'Nada foi apagado. Confira se o celular tem espaço livre e tente de novo.',
+    },
+    newerData: {
+      title: 'Atualize o Solalvo',
+      message:
+        'Seus dados foram salvos por uma versão mais nova do app e estão intactos. Atualize o app para abri-los.',
+    },
+    renderError: {
+      title: 'Algo deu errado',
+      message: 'Não foi possível mostrar esta tela. As amostras e os laudos salvos estão intactos.',
+    },
+  },
   sampleDeleted: {
     title: 'Esta amostra foi excluída',
     message: 'As recomendações e os laudos dela também foram excluídos.',

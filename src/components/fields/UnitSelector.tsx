@@ -1,0 +1,106 @@
+import { Picker } from '@react-native-picker/picker';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useLocale } from '../../utils/i18n/useLocale';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import type { Option } from '../option';
+import { Sheet } from '../overlays/Sheet';
+import { Text } from '../Text';
+import { createStyles } from '../theme/createStyles';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { FONTS } from '../theme/typography';
+import { Touchable } from '../Touchable';
+
+interface UnitSelectorProps<Value extends string> {
+  /** The accessible name, and the title of the iOS sheet: "Unit of Calcium". */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The unit at the end of an `InputBox`. */
+export function UnitSelector<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: UnitSelectorProps<Value>) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+  const closeSheet = () => setIsSheetOpen(false);
+
+  const face = (
+    <View aria-hidden style={styles.face}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
+        {selectedLabel}
+      </Text>
+      <Icon icon={ChevronDown} size={14} color="textSecondary" />
+    </View>
+  );
+  const pickerProps = {
+    selectedValue: value,
+    onValueChange: (selectedValue: Value) => onChange(selectedValue),
+    children: options.map((option) => <Picker.Item key={option.value} {...option} />),
+  };
+
+  // On iOS the picker is a tall wheel, so it opens in a sheet.
+  if (Platform.OS === 'ios') {
+    return (
+      <>
+        <Touchable
+          role="button"
+          aria-label={label}
+          aria-valuetext={selectedLabel}
+          onPress={() => setIsSheetOpen(true)}
+          style={[styles.selector, style]}
+        >
+          {face}
+        </Touchable>
+        {isSheetOpen && (
+          <Sheet
+            title={label}
+            onClose={closeSheet}
+            footer={<Button label={t('common.done')} onPress={closeSheet} />}
+          >
+            <Picker testID="unit-picker" itemStyle={styles.wheelItem} {...pickerProps} />
+          </Sheet>
+        )}
+      </>
+    );
+  }
+  return (
+    <View style={[styles.selector, style]}>
+      {face}
+      <Picker accessibilityLabel={label} mode="dropdown" style={styles.dropdown} {...pickerProps} />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  selector: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.sm,
+  },
+  wheelItem: { color: colors.textPrimary, fontFamily: FONTS.regular },
+  // The system's dropdown cannot be styled, so it lies unseen over the face and takes the tap.
+  // Its opacity is above 0 because TalkBack skips fully transparent views.
+  dropdown: { ...StyleSheet.absoluteFill, width: '100%', height: '100%', opacity: 0.01 },
+}));

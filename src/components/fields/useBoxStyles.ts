@@ -1,0 +1,23 @@
+import { createStyles } from '../theme/createStyles';
+import { MIN_TOUCH_SIZE, RADII } from '../theme/metrics';
+
+/** The outline that text inputs and select buttons share. */
+export const useBoxStyles = createStyles((colors) => ({
+  box: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    overflow: 'hidden',
+    borderRadius: RADII.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.primary,
+    outlineColor: colors.primary,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
+  invalid: { borderColor: colors.ratings.critical.bar, outlineColor: colors.ratings.critical.bar },
+}));
