@@ -13,21 +13,20 @@ import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../utils/i18n/useLocale';
 import type { TabParams } from './routes';
 
-const TAB_ICONS = { samples: Layers, calculate: Calculator, tables: Sprout, settings: Settings2 };
-
-export interface TabRoute {
-  key: string;
-  name: keyof TabParams;
-}
+const TABS = [
+  { name: 'samples', icon: Layers },
+  { name: 'calculate', icon: Calculator },
+  { name: 'tables', icon: Sprout },
+  { name: 'settings', icon: Settings2 },
+] as const;
 
 interface TabBarProps {
-  routes: readonly TabRoute[];
-  activeIndex: number;
-  onSelect(route: TabRoute): void;
+  activeName: string | undefined;
+  onSelect(name: keyof TabParams): void;
   onHeightChange(height: number): void;
 }
 
-export function TabBar({ routes, activeIndex, onSelect, onHeightChange }: TabBarProps) {
+export function TabBar({ activeName, onSelect, onHeightChange }: TabBarProps) {
   const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,23 +36,23 @@ export function TabBar({ routes, activeIndex, onSelect, onHeightChange }: TabBar
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.tabs}>
-        {routes.map((route, index) => {
-          const isActive = index === activeIndex;
+        {TABS.map(({ name, icon }) => {
+          const isActive = name === activeName;
           const color = isActive ? 'primary' : 'textSecondary';
           return (
             <Touchable
-              key={route.key}
+              key={name}
               // iOS has no trait for the tab role, so VoiceOver would announce nothing.
               role={Platform.OS === 'ios' ? 'button' : 'tab'}
               aria-selected={isActive}
-              onPress={() => onSelect(route)}
+              onPress={() => onSelect(name)}
               style={styles.tab}
             >
               <View style={[styles.indicator, isActive && styles.activeIndicator]}>
-                <Icon icon={TAB_ICONS[route.name]} size={22} color={color} />
+                <Icon icon={icon} size={22} color={color} />
               </View>
               <Text variant="smallStrong" color={color} maxFontSizeMultiplier={1.25}>
-                {t(`common.tabs.${route.name}`)}
+                {t(`common.tabs.${name}`)}
               </Text>
             </Touchable>
           );

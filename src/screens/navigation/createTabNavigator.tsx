@@ -3,6 +3,7 @@ import {
   TabActions,
   TabRouter,
   useNavigationBuilder,
+  type ParamListBase,
   type TabActionHelpers,
   type TabNavigationState,
   type TabRouterOptions,
@@ -12,8 +13,7 @@ import { StyleSheet, View } from 'react-native';
 import { Screen, ScreenContainer } from 'react-native-screens';
 
 import { TabBarHeightContext } from '../../components/screen/tabBarHeight';
-import type { TabParams } from './routes';
-import { TabBar, type TabRoute } from './TabBar';
+import { TabBar } from './TabBar';
 
 type TabEvents = { tabPress: { data: undefined; canPreventDefault: true } };
 
@@ -23,9 +23,9 @@ const ON_TOP = 2;
 
 function TabNavigator({ children }: { children: ReactNode }) {
   const { state, descriptors, navigation, render } = useNavigationBuilder<
-    TabNavigationState<TabParams>,
+    TabNavigationState<ParamListBase>,
     TabRouterOptions,
-    TabActionHelpers<TabParams>,
+    TabActionHelpers<ParamListBase>,
     object,
     TabEvents
   >(TabRouter, { children });
@@ -34,10 +34,11 @@ function TabNavigator({ children }: { children: ReactNode }) {
   const [visitedIndices, setVisitedIndices] = useState([state.index]);
   if (!visitedIndices.includes(state.index)) setVisitedIndices([...visitedIndices, state.index]);
 
-  function selectTab(route: TabRoute): void {
+  function selectTab(name: string): void {
+    const target = state.routes.find((route) => route.name === name)?.key;
     // A native stack returns to its first screen when its active tab emits this event.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.dispatch({ ...TabActions.jumpTo(route.name), target: state.key });
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.dispatch({ ...TabActions.jumpTo(name), target: state.key });
   }
 
   return render(
@@ -61,8 +62,7 @@ function TabNavigator({ children }: { children: ReactNode }) {
         </ScreenContainer>
       </TabBarHeightContext>
       <TabBar
-        routes={state.routes}
-        activeIndex={state.index}
+        activeName={state.routeNames[state.index]}
         onSelect={selectTab}
         onHeightChange={setTabBarHeight}
       />
