@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { calcStepSchema } from '../calculation/calcStep';
 import { warningSchema } from '../calculation/warning';
+import type { SoilField, SubsoilAttribute } from '../soil/analysis';
+import { assessedCriterionSchema } from './criterion';
 
 export const GYPSUM_INDICATIONS = ['indicated', 'notIndicated', 'notAssessed'] as const;
 export type GypsumIndication = (typeof GYPSUM_INDICATIONS)[number];
@@ -10,7 +12,17 @@ export const gypsumNeedSchema = z.object({
   status: z.literal('calculated'),
   needTha: z.number(),
   indication: z.enum(GYPSUM_INDICATIONS),
+  criteria: z.array(assessedCriterionSchema),
   calcSteps: z.array(calcStepSchema),
   warnings: z.array(warningSchema),
 });
 export type GypsumNeed = z.infer<typeof gypsumNeedSchema>;
+
+export interface MissingGypsumInputs {
+  status: 'missingInputs';
+  missingFields: SubsoilAttribute[];
+  /** The layer of all `missingFields`: the chemistry of two layers is never mixed. */
+  layer: SoilField['layer'];
+}
+
+export type GypsumResult = GypsumNeed | MissingGypsumInputs | { status: 'invalidCec' };

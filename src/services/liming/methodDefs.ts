@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { createRecord } from '../../utils/createRecord';
+import { SOIL_ATTRIBUTES } from '../soil/analysis';
+import { LIMING_METHOD_IDS, TARGET_FIELDS } from './limingRequest';
+import methods from './methods.json';
+
+const requiredFieldSchema = z.enum([...SOIL_ATTRIBUTES, 'pHInWater', 'clayOrRemainingP']);
+export type RequiredField = z.infer<typeof requiredFieldSchema>;
+
+const methodDefSchema = z.object({
+  /** The Ca/Mg balance is stoichiometry, so it has neither year nor source. */
+  year: z.number().optional(),
+  source: z.string().optional(),
+  requiredFields: z.array(requiredFieldSchema),
+  targetFields: z.array(z.enum(TARGET_FIELDS)),
+});
+
+export const LIMING_METHOD_DEFS = createRecord(LIMING_METHOD_IDS, (methodId) =>
+  methodDefSchema.parse(methods[methodId]),
+);
