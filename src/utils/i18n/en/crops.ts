@@ -1,8 +1,11 @@
 export const crops = {
-  title: 'Crop table',
-  subtitle: 'Liming targets for {{cropCount}} crops',
   selectorTitle: 'Choose a crop',
-  search: { label: 'Search crops', clear: 'Clear search', results: 'Best matches' },
+  search: {
+    label: 'Search crops',
+    placeholder: 'Search {{cropCount}} crops',
+    clear: 'Clear search',
+    results: 'Best matches',
+  },
   noResults: {
     title: 'No crop found',
     message:
@@ -10,7 +13,10 @@ export const crops = {
   },
   manualTarget: { title: 'Manual target', description: 'Type your own V2, Ca+Mg and Al limit' },
   useAsTarget: 'Use as target',
-  column: { requiredV: 'V2', caMgSum: 'Ca+Mg', maxV: 'Max V', maxAlSaturation: 'Max Al' },
+  currentTarget: 'Current target',
+  requiredVSymbol: 'V2',
+  rowValues:
+    'Ca+Mg\u00a0{{caMgSum}} · max\u00a0V\u00a0{{maxV}}% · max\u00a0Al\u00a0{{maxAlSaturation}}%',
   value: {
     requiredV: 'Required V (V2)',
     caMgSum: 'Ca+Mg sum (X)',

@@ -2,10 +2,13 @@ import type { crops as en } from '../en/crops';
 import type { Translation } from '../translation';
 
 export const crops: Translation<typeof en> = {
-  title: 'Culturas',
-  subtitle: 'Metas de calagem para {{cropCount}} culturas',
   selectorTitle: 'Escolha a cultura',
-  search: { label: 'Buscar cultura', clear: 'Limpar busca', results: 'Melhores resultados' },
+  search: {
+    label: 'Buscar cultura',
+    placeholder: 'Buscar entre {{cropCount}} culturas',
+    clear: 'Limpar busca',
+    results: 'Melhores resultados',
+  },
   noResults: {
     title: 'Nenhuma cultura encontrada',
     message:
@@ -13,7 +16,10 @@ export const crops: Translation<typeof en> = {
   },
   manualTarget: { title: 'Meta manual', description: 'Informe V2, Ca+Mg e o limite de Al' },
   useAsTarget: 'Usar como meta',
-  column: { requiredV: 'V2', caMgSum: 'Ca+Mg', maxV: 'V máx.', maxAlSaturation: 'Al máx.' },
+  currentTarget: 'Meta atual',
+  requiredVSymbol: 'V2',
+  rowValues:
+    'Ca+Mg\u00a0{{caMgSum}} · V\u00a0máx.\u00a0{{maxV}}% · Al\u00a0máx.\u00a0{{maxAlSaturation}}%',
   value: {
     requiredV: 'V desejada (V2)',
     caMgSum: 'Soma Ca+Mg (X)',
