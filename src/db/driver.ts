@@ -7,6 +7,5 @@ export interface SqlDriver {
   runStatement(sql: string, parameters: SqlValue[]): Promise<void>;
   /** Resolves one object per row, keyed by column name. */
   queryRows(sql: string, parameters?: SqlValue[]): Promise<unknown[]>;
-  /** Also rolls back an open transaction. */
   close(): Promise<void>;
 }

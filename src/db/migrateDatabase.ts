@@ -5,10 +5,7 @@ import type { SqlDriver } from './driver';
 
 const versionRowsSchema = z.tuple([z.object({ user_version: z.int().nonnegative() })]);
 
-/**
- * Applies the pending `migrations` in one transaction. After a rejection the transaction may
- * still be open: closing `driver` rolls it back.
- */
+/** Applies the pending `migrations` in one transaction, so a failure changes nothing. */
 export async function migrateDatabase(
   driver: SqlDriver,
   migrations: readonly string[],
@@ -20,10 +17,16 @@ export async function migrateDatabase(
     throw new NewerDataError('The database', storedVersion, migrations.length);
   }
   if (storedVersion === migrations.length) return;
-  await driver.executeScript(`
-    BEGIN;
-    ${migrations.slice(storedVersion).join('\n')}
-    PRAGMA user_version = ${migrations.length};
-    COMMIT;
-  `);
+  try {
+    await driver.executeScript(`
+      BEGIN;
+      ${migrations.slice(storedVersion).join('\n')}
+      PRAGMA user_version = ${migrations.length};
+      COMMIT;
+    `);
+  } catch (error) {
+    // On a full disk SQLite has already rolled back, and this failure would hide the cause.
+    await driver.executeScript('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
 }

@@ -1,0 +1,82 @@
+import type { EditorDraft } from '../../src/services/records/editorDraft';
+import { DEFAULT_SETTINGS } from '../../src/services/records/settings';
+import { CANONICAL_UNITS } from '../../src/services/soil/units';
+import { loadStores } from '../../src/store/loadStores';
+import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+
+const DRAFT: EditorDraft = {
+  sampleId: 'sample-1',
+  form: {
+    code: 'Talhão 4',
+    customerName: '',
+    location: '',
+    sampledAt: '2027-01-08',
+    depthText: '20',
+    unitPrefs: CANONICAL_UNITS,
+    topsoil: { Ca: { text: '2,5x', unit: 'cmolc/dm3' } },
+    subsoil: {},
+  },
+};
+
+let services: FakeServices;
+
+beforeEach(() => {
+  services = createFakeServices();
+});
+
+const fillStorage = () => services.keyValueStore.setItem.mockRejectedValue(new Error('Disk full.'));
+
+test('rejects when the settings are unreadable', async () => {
+  services.keyValueStore.items.set('settings', 'corrupt');
+  await expect(loadStores(services)).rejects.toThrow();
+});
+
+describe('settings', () => {
+  test('start as the defaults', async () => {
+    const { settings } = await loadStores(services);
+    expect(settings.store.getState()).toEqual(DEFAULT_SETTINGS);
+  });
+
+  test('keep both of two concurrent changes after a restart', async () => {
+    const { saveSettings } = (await loadStores(services)).settings.actions;
+    await Promise.all([saveSettings({ language: 'pt' }), saveSettings({ technicianReg: '123' })]);
+    const { settings } = await loadStores(services);
+    expect(settings.store.getState()).toMatchObject({ language: 'pt', technicianReg: '123' });
+  });
+
+  test('stay as they were when a save fails', async () => {
+    const { settings } = await loadStores(services);
+    fillStorage();
+    await expect(settings.actions.saveSettings({ language: 'pt' })).rejects.toThrow('Disk full.');
+    expect(settings.store.getState()).toEqual(DEFAULT_SETTINGS);
+  });
+});
+
+describe('a preference', () => {
+  test('survives a restart', async () => {
+    (await loadStores(services)).preferences.actions.rememberPreferences({ pHMethod: 'cacl2' });
+    const { preferences } = await loadStores(services);
+    expect(preferences.store.getState().pHMethod).toBe('cacl2');
+  });
+
+  test('holds in memory when storage is full', async () => {
+    const { preferences } = await loadStores(services);
+    fillStorage();
+    preferences.actions.rememberPreferences({ pHMethod: 'cacl2' });
+    expect(preferences.store.getState().pHMethod).toBe('cacl2');
+  });
+});
+
+describe('the editor draft', () => {
+  test('survives a restart', async () => {
+    (await loadStores(services)).draft.setDraft(DRAFT);
+    expect((await loadStores(services)).draft.getDraft()).toEqual(DRAFT);
+  });
+
+  test('stays cleared after a restart', async () => {
+    const { draft } = await loadStores(services);
+    draft.setDraft(DRAFT);
+    draft.setDraft(undefined);
+    expect((await loadStores(services)).draft.getDraft()).toBeUndefined();
+  });
+});
