@@ -8,6 +8,7 @@ const SHARED_COLORS = {
   accent: '#F2B441',
   topsoil: '#2A1A12',
   soilLayers: ['#6B3018', '#B5502A', '#E39A45'],
+  signatureInk: '#14307A',
   scrim: 'rgba(15, 9, 5, 0.6)',
 } as const;
 
