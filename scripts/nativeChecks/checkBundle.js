@@ -6,14 +6,14 @@ const { PROJECT_ROOT, assertEmpty, runExpo } = require('./project');
 
 const MAX_BYTECODE_BYTES = 5_000_000;
 const FORBIDDEN_MODULE_PATTERN =
-  /^(dev|test|e2e)\/|node_modules\/(react-native-web|react-dom|sql\.js)\//;
+  /^\/(dev|test|e2e)\/|node_modules\/(react-native-web|react-dom|sql\.js)\//;
 const HERMESC_PATHS = {
   linux: 'linux64-bin/hermesc',
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
 };
 
-/** Bundles as Gradle and Xcode do. Returns the modules' paths, relative to the project. */
+/** Bundles as Gradle and Xcode do. Returns the modules' paths, such as `/src/App.tsx`. */
 function writeBundle(platform, bundlePath) {
   const sourceMapPath = `${bundlePath}.map`;
   runExpo([
@@ -24,19 +24,19 @@ function writeBundle(platform, bundlePath) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--sourcemap-sources-root=${PROJECT_ROOT}`,
   ]);
   const { sources } = JSON.parse(fs.readFileSync(sourceMapPath, 'utf8'));
-  return sources.map((source) => source.replaceAll('\\', '/'));
+  return sources;
 }
 
-/** Returns the bytecode's size in bytes. */
+/** Compiles with the flags of both release builds. Returns the bytecode's size in bytes. */
 function compileBytecode(bundlePath) {
   const hermescDirectory = path.join(PROJECT_ROOT, 'node_modules/hermes-compiler/hermesc');
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(path.join(hermescDirectory, HERMESC_PATHS[process.platform]), [
     '-O',
     '-w',
+    '-output-source-map',
     '-emit-binary',
     `-out=${bytecodePath}`,
     bundlePath,
@@ -48,7 +48,7 @@ function checkBundle(platform, outputDirectory) {
   const bundlePath = path.join(outputDirectory, 'index.bundle');
   const modulePaths = writeBundle(platform, bundlePath);
   // Proves that the paths have the form that FORBIDDEN_MODULE_PATTERN expects.
-  if (!modulePaths.includes('src/App.tsx')) throw new Error('The source map lacks src/App.tsx.');
+  if (!modulePaths.includes('/src/App.tsx')) throw new Error('The source map lacks /src/App.tsx.');
   assertEmpty(
     modulePaths.filter((modulePath) => FORBIDDEN_MODULE_PATTERN.test(modulePath)),
     'The bundle contains preview or test modules:',

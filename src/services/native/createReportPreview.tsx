@@ -23,7 +23,7 @@ export function createReportPreview(
       <WebView
         {...LOCKED_DOWN_PROPS}
         source={{ html }}
-        aria-label={accessibilityLabel}
+        accessibilityLabel={accessibilityLabel}
         // The page keeps the PDF's layout at any system text size; the user pinches to enlarge it.
         textZoom={100}
       />
