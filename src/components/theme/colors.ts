@@ -26,6 +26,7 @@ export const LIGHT_COLORS = {
   onPrimary: '#FFFFFF',
   primaryContainer: '#E3EFE7',
   error: '#9C1F18',
+  cations: { Ca: '#1D5B3E', Mg: '#4CB574', K: '#F2B441', HAl: '#B5502A' },
   ratings: LIGHT_RATING_COLORS,
 };
 
@@ -45,6 +46,7 @@ export const DARK_COLORS: Colors = {
   onPrimary: '#0E2117',
   primaryContainer: '#1C3527',
   error: '#FFB4AC',
+  cations: { Ca: '#2F9155', Mg: '#9BE0B3', K: '#F2B441', HAl: '#C9603A' },
   ratings: {
     critical: { bar: '#E8625A', fill: '#4A1714', text: '#FFB4AC' },
     poor: { bar: '#EE8A40', fill: '#48260C', text: '#FFC191' },

@@ -27,7 +27,11 @@ export type Classification =
 
 export type Fertility = Record<FertilityAttribute, Classification>;
 
-function findMissingFields(attribute: FertilityAttribute, analysis: SoilAnalysis): SoilAttribute[] {
+/** Returns the measurements that `attribute` needs and `analysis` lacks. */
+export function findMissingFields(
+  attribute: FertilityAttribute,
+  analysis: SoilAnalysis,
+): SoilAttribute[] {
   const inputs = isDerivedAttribute(attribute) ? SOIL_INDEX_INPUTS[attribute] : [attribute];
   return inputs.filter((input) => analysis[input] === undefined);
 }

@@ -15,12 +15,13 @@ export interface FertigramRow {
   name: string;
   /** How pH or P was measured: "in water", "Mehlich-1". */
   method?: string;
+  nameWithMethod: string;
   value?: FormattedValue;
   /** The name of the class, "no class" or "no data". */
   classLabel: string;
 }
 
-export function formatLabMethod(
+function formatLabMethod(
   attribute: FertilityAttribute | SoilAttribute,
   { pH, pHMethod, P, pExtractor }: SoilAnalysis,
   { t }: Locale,
@@ -28,6 +29,18 @@ export function formatLabMethod(
   if (attribute === 'pH' && pH !== undefined && pHMethod) return t(`soil.pHMethod.${pHMethod}`);
   if (attribute === 'P' && P !== undefined && pExtractor) return t(`soil.pExtractor.${pExtractor}`);
   return undefined;
+}
+
+/** The name with the lab method, where there is one: `pH in water`, `Phosphorus (Mehlich-1)`. */
+export function formatAttributeName(
+  attribute: FertilityAttribute | SoilAttribute,
+  analysis: SoilAnalysis,
+  locale: Locale,
+): string {
+  const name = locale.t(`soil.name.${attribute}`);
+  const method = formatLabMethod(attribute, analysis, locale);
+  if (method === undefined) return name;
+  return locale.t(`fertigram.nameWithMethod.${attribute === 'pH' ? 'pH' : 'P'}`, { name, method });
 }
 
 export function formatFertigramRows(
@@ -43,6 +56,7 @@ export function formatFertigramRows(
       symbol: locale.t(`soil.symbol.${attribute}`),
       name: locale.t(`soil.name.${attribute}`),
       method: formatLabMethod(attribute, analysis, locale),
+      nameWithMethod: formatAttributeName(attribute, analysis, locale),
       value: formatFertilityValue(attribute, classification, unitPrefs, locale),
       classLabel: formatFertilityClass(classification, locale),
     };

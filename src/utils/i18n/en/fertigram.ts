@@ -39,7 +39,7 @@ export const fertigram = {
   barLabel: '{{attribute}}: {{value}}, {{classLabel}}.',
   barLabelNoData: '{{attribute}}: {{classLabel}}.',
   tapHint: 'Tap a bar to see its class limits.',
-  addValueOf: 'Add value: {{attribute}}',
+  nameWithMethod: { pH: 'pH {{method}}', P: '{{name}} ({{method}})' },
   missing: {
     notMeasured: 'Not in this analysis',
     derived: 'Calculated from {{inputs}}',

@@ -42,7 +42,7 @@ export const fertigram: Translation<typeof en> = {
   barLabel: '{{attribute}}: {{value}}, {{classLabel}}.',
   barLabelNoData: '{{attribute}}: {{classLabel}}.',
   tapHint: 'Toque em uma barra para ver os limites das classes.',
-  addValueOf: 'Informar valor: {{attribute}}',
+  nameWithMethod: { pH: 'pH {{method}}', P: '{{name}} ({{method}})' },
   missing: {
     notMeasured: 'Não consta nesta análise',
     derived: 'O cálculo depende de {{inputs}}',

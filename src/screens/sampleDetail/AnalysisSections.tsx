@@ -1,0 +1,80 @@
+import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import Layers from 'lucide-react-native/icons/layers';
+
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Section } from '../../components/Section';
+import { ValueRow } from '../../components/ValueRow';
+import { classifyTexture } from '../../services/fertility/classifyTexture';
+import type { Sample } from '../../services/records/sample';
+import { SOIL_ATTRIBUTES, type SoilAnalysis, type SoilField } from '../../services/soil/analysis';
+import type { UnitPrefs } from '../../services/soil/units';
+import { formatAttributeName } from '../../services/text/formatFertigramRows';
+import { formatMeasurement } from '../../services/text/formatSoilValue';
+import { useLocale } from '../../utils/i18n/useLocale';
+
+interface AnalysisSectionsProps {
+  sample: Sample;
+  onAddValue(field: SoilField): void;
+}
+
+function MeasuredValues({ analysis, unitPrefs }: { analysis: SoilAnalysis; unitPrefs: UnitPrefs }) {
+  const locale = useLocale();
+  const { t } = locale;
+  return (
+    <Card>
+      {SOIL_ATTRIBUTES.map((attribute) => {
+        const value = analysis[attribute];
+        if (value === undefined) return null;
+        const { text, unit } = formatMeasurement(attribute, value, unitPrefs, locale);
+        const label = formatAttributeName(attribute, analysis, locale);
+        return <ValueRow key={attribute} label={label} value={text} unit={unit} />;
+      })}
+      {analysis.clayPct !== undefined && (
+        <ValueRow
+          label={t('samples.analysis.texture')}
+          value={t(`soil.texture.${classifyTexture(analysis.clayPct)}`)}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** The values of both layers in the sample's units, or an invitation to add them. */
+export function AnalysisSections({ sample, onAddValue }: AnalysisSectionsProps) {
+  const { t } = useLocale();
+  const { analysis, subsoil, unitPrefs } = sample;
+  const hasValues = SOIL_ATTRIBUTES.some((attribute) => analysis[attribute] !== undefined);
+  return (
+    <>
+      <Section title={t('samples.analysis.title')}>
+        {hasValues ? (
+          <MeasuredValues analysis={analysis} unitPrefs={unitPrefs} />
+        ) : (
+          <Card isFlush>
+            <ListRow
+              icon={FlaskConical}
+              title={t('samples.analysis.emptyTitle')}
+              subtitle={t('samples.analysis.emptyMessage')}
+              onPress={() => onAddValue({ layer: 'topsoil', attribute: 'pH' })}
+            />
+          </Card>
+        )}
+      </Section>
+      <Section title={t('soil.subsoil')}>
+        {subsoil ? (
+          <MeasuredValues analysis={subsoil} unitPrefs={unitPrefs} />
+        ) : (
+          <Card isFlush>
+            <ListRow
+              icon={Layers}
+              title={t('samples.analysis.subsoilTitle')}
+              subtitle={t('samples.analysis.subsoilMessage')}
+              onPress={() => onAddValue({ layer: 'subsoil', attribute: 'K' })}
+            />
+          </Card>
+        )}
+      </Section>
+    </>
+  );
+}
