@@ -7,7 +7,10 @@ const baseURL = `http://localhost:${port}`;
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '**/*.spec.ts',
+  projects: [
+    { name: 'flows', testMatch: '**/*.spec.ts' },
+    { name: 'accessibility', testMatch: '**/*.scenes.ts' },
+  ],
   forbidOnly: Boolean(process.env.CI),
   workers: 1,
   reporter: 'list',

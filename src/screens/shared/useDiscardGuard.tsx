@@ -8,7 +8,7 @@ import { useLocale } from '../../utils/i18n/useLocale';
  * Asks before a form with unsaved changes is left by the header, the Android back button or the
  * iOS back swipe. Render `discardDialog`, and call `allowLeaving` before navigating after a save.
  */
-export function useDiscardGuard(hasChanges: boolean) {
+export function useDiscardGuard(hasChanges: boolean, onDiscard?: () => void) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const [pendingAction, setPendingAction] = useState<NavigationAction>();
@@ -25,6 +25,7 @@ export function useDiscardGuard(hasChanges: boolean) {
 
   function discardChanges(action: NavigationAction): void {
     setPendingAction(undefined);
+    onDiscard?.();
     navigation.dispatch(action);
   }
 
