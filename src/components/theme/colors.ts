@@ -9,6 +9,9 @@ const SHARED_COLORS = {
   topsoil: '#2A1A12',
   soilLayers: ['#6B3018', '#B5502A', '#E39A45'],
   signatureInk: '#14307A',
+  ground: '#5A3A26',
+  limestone: '#F1E3D0',
+  limestoneShade: '#D5C0A4',
   scrim: 'rgba(15, 9, 5, 0.6)',
 } as const;
 

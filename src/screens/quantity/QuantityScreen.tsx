@@ -1,6 +1,88 @@
+import Check from 'lucide-react-native/icons/check';
+
+import { Button } from '../../components/Button';
+import { StepList } from '../../components/calculation/StepList';
+import { WarningList } from '../../components/calculation/WarningList';
+import { Card } from '../../components/Card';
+import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { calculateQuantity } from '../../services/quantity/calculateQuantity';
+import { buildGeometry, readValues } from '../../services/quantity/quantityForm';
+import type { LimingCalculation } from '../../services/records/recommendation';
+import { formatLayer, formatNeed } from '../../services/text/formatAmounts';
+import { joinValueAndUnit } from '../../services/text/formatSoilValue';
+import type { Locale } from '../../utils/i18n/locale';
+import { useLocale } from '../../utils/i18n/useLocale';
+import type { ScreenProps } from '../navigation/routes';
+import { useDiscardGuard } from '../shared/useDiscardGuard';
+import { useSaveRecommendation } from '../shared/useSaveRecommendation';
+import { GeometryDiagram } from './diagram/GeometryDiagram';
+import { GeometryFields } from './GeometryFields';
+import { LimestoneShares } from './LimestoneShares';
+import { ModeSelector } from './ModeSelector';
+import { QuantitySummary } from './QuantitySummary';
+import { useQuantityForm } from './useQuantityForm';
 
-export function QuantityScreen() {
-  return <Screen header={<ScreenHeader title="Quantity" />}>{null}</Screen>;
+function formatSubtitle({ need, inputs }: LimingCalculation, locale: Locale): string {
+  const { prnt } = inputs.request;
+  return [
+    joinValueAndUnit(formatNeed(need.needTha, locale)),
+    formatLayer(need.layerDepthCm, locale),
+    need.limestoneDosesTha || prnt === undefined
+      ? locale.t('quantity.mix')
+      : locale.t('quantity.prnt', { prnt: locale.formatNumber(prnt) }),
+  ].join(' · ');
+}
+
+export function QuantityScreen({ route }: ScreenProps<'Quantity'>) {
+  const { calculation } = route.params;
+  const { need, inputs } = calculation;
+  const locale = useLocale();
+  const { t } = locale;
+  const formState = useQuantityForm(need.layerDepthCm);
+  const { discardDialog, allowLeaving } = useDiscardGuard(formState.hasChanges);
+  const saving = useSaveRecommendation(allowLeaving);
+
+  const { mode } = formState.form;
+  const values = readValues(formState.form);
+  const geometry = buildGeometry(mode, values);
+  const quantity = geometry && { ...calculateQuantity({ ...need, geometry }), geometry };
+
+  function saveRecommendation(): void {
+    if (formState.validateForm()) void saving.runAction({ ...calculation, quantity });
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('quantity.title')} subtitle={formatSubtitle(calculation, locale)} />
+      }
+      summary={<QuantitySummary mode={mode} quantity={quantity} />}
+      footer={
+        <>
+          {saving.hasFailed && <SaveErrorNotice />}
+          <Button
+            label={t('quantity.save')}
+            icon={Check}
+            isBusy={saving.isRunning}
+            onPress={saveRecommendation}
+          />
+        </>
+      }
+    >
+      <ModeSelector mode={mode} onChange={formState.selectMode} />
+      <Card>
+        <GeometryDiagram mode={mode} values={values} />
+        <GeometryFields
+          state={formState}
+          isDepthFixed={inputs.request.methodId === 'incaper2013'}
+        />
+      </Card>
+      {quantity && <LimestoneShares quantity={quantity} limestones={inputs.request.limestones} />}
+      <WarningList need={need} sampleDepthCm={inputs.sample.depthCm} />
+      <StepList steps={[...need.calcSteps, ...(quantity?.calcSteps ?? [])]} />
+      {discardDialog}
+    </Screen>
+  );
 }

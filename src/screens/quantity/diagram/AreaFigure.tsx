@@ -1,0 +1,43 @@
+import { G, Path } from 'react-native-svg';
+
+import { useColors } from '../../../components/theme/useColors';
+import { FIELD_DEFS } from '../../../services/quantity/quantityFields';
+import { CANVAS, HORIZON_Y, MAX_CUT_DEPTH, SURFACE_Y, type FigureProps } from './canvas';
+import { DimensionLine } from './DimensionLine';
+import { SizeLabel } from './SizeLabel';
+import { LIMED_SOIL_FILL } from './SoilProfile';
+
+const BAND_SPACING = 80;
+const BAND_STARTS = Array.from(
+  { length: CANVAS.width / BAND_SPACING + 1 },
+  (_, index) => CANVAS.left + (index - 1) * BAND_SPACING,
+);
+const GROUND_DEPTH = SURFACE_Y - HORIZON_Y;
+const DEPTH_LINE_X = 6;
+const PLACEHOLDER_DEPTH_CM = 20;
+
+/** A field limed in bands, which join at full coverage. */
+export function AreaFigure({ values }: FigureProps) {
+  const colors = useColors();
+  const { depthCm = PLACEHOLDER_DEPTH_CM, coveragePct = 100 } = values;
+  const depth = (MAX_CUT_DEPTH * depthCm) / FIELD_DEFS.depthCm.rule.max;
+  const bandWidth = (BAND_SPACING * coveragePct) / 100;
+  const drawBands = (farSide: string) =>
+    BAND_STARTS.map((x) => `M${x} ${SURFACE_Y}h${bandWidth}${farSide}h${-bandWidth}Z`).join('');
+
+  return (
+    <G>
+      <Path d={drawBands(`l${GROUND_DEPTH} ${-GROUND_DEPTH}`)} fill={colors.limestoneShade} />
+      <Path d={drawBands(`v${depth}`)} fill={LIMED_SOIL_FILL} />
+      <SizeLabel field="coveragePct" values={values} x={-40} y={HORIZON_Y + GROUND_DEPTH / 2} />
+      <DimensionLine x={DEPTH_LINE_X} y={SURFACE_Y} length={depth} direction="down" />
+      <SizeLabel
+        field="depthCm"
+        values={values}
+        x={DEPTH_LINE_X + 8}
+        y={SURFACE_Y + depth / 2}
+        anchor="start"
+      />
+    </G>
+  );
+}

@@ -1,0 +1,71 @@
+import { G, Path } from 'react-native-svg';
+
+import { useColors } from '../../../components/theme/useColors';
+import { HORIZON_Y, MAX_CUT_DEPTH, MIN_SIZE, SURFACE_Y, type FigureProps } from './canvas';
+import { DimensionLine } from './DimensionLine';
+import { SizeLabel } from './SizeLabel';
+import { LIMED_SOIL_FILL } from './SoilProfile';
+
+const CENTER_X = -34;
+const MAX_WIDTH = 140;
+const MAX_POINTS_PER_DM = 19;
+/** Drawn until a size is typed. */
+const PLACEHOLDER_SIZE_DM = 4;
+/** A length that recedes from the viewer is drawn this much shorter. */
+const FORESHORTENING = 0.32;
+const GROUND_DEPTH = SURFACE_Y - HORIZON_Y;
+
+interface ExcavationFigureProps extends FigureProps {
+  mode: 'pit' | 'furrowRect' | 'furrowTri';
+}
+
+/** A pit, or a furrow that runs to the horizon, with its sizes in proportion. */
+export function ExcavationFigure({ mode, values }: ExcavationFigureProps) {
+  const colors = useColors();
+  const {
+    length: lengthDm = PLACEHOLDER_SIZE_DM,
+    width: widthDm = PLACEHOLDER_SIZE_DM,
+    depth: depthDm = PLACEHOLDER_SIZE_DM,
+  } = values;
+  const pointsPerDm = Math.min(
+    MAX_POINTS_PER_DM,
+    MAX_WIDTH / widthDm,
+    MAX_CUT_DEPTH / depthDm,
+    (GROUND_DEPTH - MIN_SIZE) / FORESHORTENING / lengthDm,
+  );
+  const toPoints = (sizeDm: number) => Math.max(MIN_SIZE, sizeDm * pointsPerDm);
+  const width = toPoints(widthDm);
+  const depth = toPoints(depthDm);
+  const recession = mode === 'pit' ? toPoints(lengthDm * FORESHORTENING) : GROUND_DEPTH;
+  const left = CENTER_X - width / 2;
+  const right = left + width;
+  const nearEdge = `M${left} ${SURFACE_Y}h${width}`;
+  const section = mode === 'furrowTri' ? `l${-width / 2} ${depth}Z` : `v${depth}h${-width}Z`;
+  const widthLineY = SURFACE_Y + depth + 16;
+
+  return (
+    <G>
+      <Path d={`${nearEdge}l${recession} ${-recession}h${-width}Z`} fill={colors.limestoneShade} />
+      <Path d={nearEdge + section} fill={LIMED_SOIL_FILL} />
+      <DimensionLine x={left} y={widthLineY} length={width} direction="right" />
+      <SizeLabel field="width" values={values} x={CENTER_X} y={widthLineY} />
+      <DimensionLine x={right + 10} y={SURFACE_Y} length={depth} direction="down" />
+      <SizeLabel
+        field="depth"
+        values={values}
+        x={right + 18}
+        y={SURFACE_Y + Math.max(depth / 2, 14)}
+        anchor="start"
+      />
+      {mode === 'pit' && (
+        <SizeLabel
+          field="length"
+          values={values}
+          x={right + recession / 2 + 12}
+          y={SURFACE_Y - Math.max(recession / 2, 12)}
+          anchor="start"
+        />
+      )}
+    </G>
+  );
+}
