@@ -2,14 +2,25 @@ import { Field, type FieldProps } from './Field';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { useSettledError } from './useSettledError';
 
-type TextFieldProps = FieldProps & Omit<InputBoxProps, 'isInvalid'>;
+type TextFieldProps = FieldProps &
+  Omit<InputBoxProps, 'isInvalid'> & {
+    /** For a label that repeats on the screen. */
+    accessibilityLabel?: string;
+  };
 
 /** A labelled input. For a number, set `inputMode` to `decimal` or `numeric`. */
-export function TextField({ label, hint, error, style, ...inputProps }: TextFieldProps) {
+export function TextField({
+  label,
+  accessibilityLabel = label,
+  hint,
+  error,
+  style,
+  ...inputProps
+}: TextFieldProps) {
   const settledError = useSettledError(error);
   return (
     <Field label={label} hint={hint} error={settledError} style={style}>
-      <InputBox label={label} isInvalid={settledError !== undefined} {...inputProps} />
+      <InputBox label={accessibilityLabel} isInvalid={settledError !== undefined} {...inputProps} />
     </Field>
   );
 }

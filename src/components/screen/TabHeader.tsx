@@ -14,31 +14,38 @@ interface TabHeaderProps {
   trailing?: ReactNode;
 }
 
-/** The header of a tab's first screen. */
-export function TabHeader({ title, trailing }: TabHeaderProps) {
+/** A tab's title. On a form it is the `hero`, so that it scrolls away for the keyboard. */
+export function TabHero({ title, trailing }: TabHeaderProps) {
   const { t } = useLocale();
   return (
-    <HeaderSurface isInverse>
-      <SoilHero>
-        <View style={styles.row}>
-          <View style={styles.titles}>
-            <View style={styles.brand}>
-              <Logo size={22} />
-              <Text
-                variant="captionStrong"
-                color="textSecondaryOnInverse"
-                maxFontSizeMultiplier={1.3}
-              >
-                {t('common.appName')}
-              </Text>
-            </View>
-            <Text variant="largeTitle" color="textOnInverse" role="heading">
-              {title}
+    <SoilHero>
+      <View style={styles.row}>
+        <View style={styles.titles}>
+          <View style={styles.brand}>
+            <Logo size={22} />
+            <Text
+              variant="captionStrong"
+              color="textSecondaryOnInverse"
+              maxFontSizeMultiplier={1.3}
+            >
+              {t('common.appName')}
             </Text>
           </View>
-          {trailing}
+          <Text variant="largeTitle" color="textOnInverse" role="heading">
+            {title}
+          </Text>
         </View>
-      </SoilHero>
+        {trailing}
+      </View>
+    </SoilHero>
+  );
+}
+
+/** The header of a tab's first screen. */
+export function TabHeader(props: TabHeaderProps) {
+  return (
+    <HeaderSurface isInverse>
+      <TabHero {...props} />
     </HeaderSurface>
   );
 }

@@ -1,6 +1,35 @@
-import { Screen } from '../../components/screen/Screen';
-import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { HeaderSurface } from '../../components/screen/HeaderSurface';
+import { TabHero } from '../../components/screen/TabHeader';
+import { usePreferences, useSamples } from '../../store/hooks';
+import { useLocale } from '../../utils/i18n/useLocale';
+import { GypsumCalculator } from '../gypsum/GypsumCalculator';
+import { LimingCalculator } from '../liming/LimingCalculator';
+import type { CalculatorLayout } from '../shared/calculation/layout';
+import { KindSelector } from './KindSelector';
+import { NoSampleCalculator } from './NoSampleCalculator';
+import { SampleSelector } from './SampleSelector';
 
 export function CalculateScreen() {
-  return <Screen header={<ScreenHeader title="Calculate" />}>{null}</Screen>;
+  const { t } = useLocale();
+  const kind = usePreferences(({ calculationKind }) => calculationKind);
+  const lastSampleId = usePreferences((preferences) => preferences.lastSampleId);
+  // The newest sample stands in when the last used one has been deleted.
+  const sample = useSamples(
+    ({ samples }) => samples.find(({ id }) => id === lastSampleId) ?? samples[0],
+  );
+
+  const layout: CalculatorLayout = {
+    header: <HeaderSurface isInverse>{null}</HeaderSurface>,
+    hero: <TabHero title={t('common.tabs.calculate')} />,
+    selectors: (
+      <>
+        {sample && <SampleSelector sample={sample} />}
+        <KindSelector kind={kind} />
+      </>
+    ),
+  };
+
+  if (!sample) return <NoSampleCalculator kind={kind} {...layout} />;
+  const Calculator = kind === 'liming' ? LimingCalculator : GypsumCalculator;
+  return <Calculator sample={sample} {...layout} />;
 }

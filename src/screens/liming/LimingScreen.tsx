@@ -1,6 +1,18 @@
-import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { useLocale } from '../../utils/i18n/useLocale';
+import type { ScreenProps } from '../navigation/routes';
+import { useCalculatedSample } from '../shared/calculation/useCalculatedSample';
+import { DeletedSampleScreen } from '../shared/DeletedSampleScreen';
+import { LimingCalculator } from './LimingCalculator';
 
-export function LimingScreen() {
-  return <Screen header={<ScreenHeader title="Liming" />}>{null}</Screen>;
+export function LimingScreen({ route }: ScreenProps<'Liming'>) {
+  const { t } = useLocale();
+  const sample = useCalculatedSample(route.params.sampleId);
+  if (!sample) return <DeletedSampleScreen />;
+  return (
+    <LimingCalculator
+      sample={sample}
+      header={<ScreenHeader title={t('liming.title')} subtitle={sample.code} />}
+    />
+  );
 }

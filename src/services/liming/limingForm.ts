@@ -1,22 +1,32 @@
 import { z } from 'zod';
 
 import { createRecord } from '../../utils/createRecord';
-import { validateNumber, type NumberRule, type NumberValidation } from '../../utils/validateNumber';
+import {
+  getValidValue,
+  validateNumber,
+  type NumberRule,
+  type NumberValidation,
+} from '../../utils/validateNumber';
+import { STANDARD_LAYER_DEPTH_CM } from '../calculation/standardLayer';
 import { findCrop } from '../crops/crops';
-import { LIMING_METHOD_IDS, TARGET_FIELDS } from './limingRequest';
+import { LIMING_METHOD_IDS, TARGET_FIELDS, type TargetField } from './limingRequest';
+import { DEFAULT_CA_TARGET_PCT, DEFAULT_MG_TARGET_PCT, LIMING_RULES } from './limingRules';
 
 export const LIMESTONE_FIELDS = [
   { caoPct: 'firstCaoPct', mgoPct: 'firstMgoPct', prnt: 'firstPrnt' },
   { caoPct: 'secondCaoPct', mgoPct: 'secondMgoPct', prnt: 'secondPrnt' },
 ] as const;
 
-export const BALANCE_FIELDS = [
+/** In the order of the screen. */
+export const LIMING_FIELDS = [
+  'requiredV',
+  'prnt',
+  'caMgSum',
+  'maxAlSaturation',
   'caTargetPct',
   'mgTargetPct',
   ...LIMESTONE_FIELDS.flatMap((fields) => Object.values(fields)),
 ] as const;
-
-const LIMING_FIELDS = [...TARGET_FIELDS, 'prnt', ...BALANCE_FIELDS] as const;
 export type LimingField = (typeof LIMING_FIELDS)[number];
 
 export const limingFormSchema = z.object({
@@ -32,39 +42,37 @@ export type LimingForm = z.infer<typeof limingFormSchema>;
 
 export const DEFAULT_LIMING_FORM: LimingForm = {
   methodId: 'baseSaturation',
-  layerDepthCm: 20,
+  layerDepthCm: STANDARD_LAYER_DEPTH_CM,
   texts: {},
 };
 
-const PERCENT_RULE: NumberRule = { kind: 'decimal', min: 0, max: 100 };
-const PRNT_RULE: NumberRule = { kind: 'decimal', min: 1, max: 150 };
-
 const FIELD_RULES: Record<LimingField, NumberRule> = {
-  requiredV: PERCENT_RULE,
-  caMgSum: { kind: 'decimal', min: 0, max: 10 },
-  maxAlSaturation: PERCENT_RULE,
-  prnt: PRNT_RULE,
-  caTargetPct: PERCENT_RULE,
-  mgTargetPct: PERCENT_RULE,
-  firstCaoPct: PERCENT_RULE,
-  firstMgoPct: PERCENT_RULE,
-  firstPrnt: PRNT_RULE,
-  secondCaoPct: PERCENT_RULE,
-  secondMgoPct: PERCENT_RULE,
-  secondPrnt: PRNT_RULE,
+  ...LIMING_RULES,
+  firstCaoPct: LIMING_RULES.caoPct,
+  firstMgoPct: LIMING_RULES.mgoPct,
+  firstPrnt: LIMING_RULES.prnt,
+  secondCaoPct: LIMING_RULES.caoPct,
+  secondMgoPct: LIMING_RULES.mgoPct,
+  secondPrnt: LIMING_RULES.prnt,
 };
+
+const INITIAL_PRNT = 100;
 
 /** The values of the fields that the user has not typed in. V2, X and mt come only from a crop. */
 export function getInitialValues(cropId: string | undefined): Partial<Record<LimingField, number>> {
   const crop = findCrop(cropId);
   return {
     ...createRecord(TARGET_FIELDS, (field) => crop?.[field]),
-    prnt: 100,
-    caTargetPct: 55,
-    mgTargetPct: 15,
-    firstPrnt: 100,
-    secondPrnt: 100,
+    prnt: INITIAL_PRNT,
+    caTargetPct: DEFAULT_CA_TARGET_PCT,
+    mgTargetPct: DEFAULT_MG_TARGET_PCT,
+    firstPrnt: INITIAL_PRNT,
+    secondPrnt: INITIAL_PRNT,
   };
+}
+
+export function validateLimingField(field: LimingField, text: string): NumberValidation {
+  return validateNumber(text, FIELD_RULES[field]);
 }
 
 export type LimingValidations = Record<LimingField, NumberValidation>;
@@ -72,7 +80,7 @@ export type LimingValidations = Record<LimingField, NumberValidation>;
 export function validateLimingForm({ cropId, texts }: LimingForm): LimingValidations {
   const initialValues = getInitialValues(cropId);
   return createRecord(LIMING_FIELDS, (field) =>
-    validateNumber(texts[field] ?? String(initialValues[field] ?? ''), FIELD_RULES[field]),
+    validateLimingField(field, texts[field] ?? String(initialValues[field] ?? '')),
   );
 }
 
@@ -82,4 +90,13 @@ export function selectCrop(form: LimingForm, cropId: string | undefined): Liming
   const texts = { ...form.texts };
   for (const field of TARGET_FIELDS) delete texts[field];
   return { ...form, cropId, texts };
+}
+
+/** The targets that do not hold the crop table's value. Without a crop, that is all of them. */
+export function findManualTargets(form: LimingForm): TargetField[] {
+  const crop = findCrop(form.cropId);
+  const validations = validateLimingForm(form);
+  return TARGET_FIELDS.filter(
+    (field) => !crop || getValidValue(validations[field]) !== crop[field],
+  );
 }

@@ -1,5 +1,6 @@
 import { about } from './about';
 import { calculation } from './calculation';
+import { calculator } from './calculator';
 import { common } from './common';
 import { converter } from './converter';
 import { crops } from './crops';
@@ -17,6 +18,7 @@ import { soil } from './soil';
 export const en = {
   about,
   calculation,
+  calculator,
   common,
   converter,
   crops,

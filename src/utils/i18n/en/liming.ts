@@ -1,1 +1,27 @@
-export const liming = {} as const;
+export const liming = {
+  title: 'Liming',
+  resultTitle: 'Liming need · {{method}}',
+  layer: '{{layer}} layer',
+  gauge: { now: 'V now', after: 'after', cropMax: 'crop max', generalMax: 'max' },
+  crop: 'Crop',
+  field: {
+    requiredV: 'Target V2',
+    prnt: 'PRNT',
+    caMgSum: 'Ca+Mg (X), cmolc/dm³',
+    maxAlSaturation: 'Max Al (mt), %',
+    caTargetPct: 'Ca target',
+    mgTargetPct: 'Mg target',
+  },
+  limestoneField: { caoPct: 'CaO, %', mgoPct: 'MgO, %', prnt: 'PRNT, %' },
+  balanceHint: 'Usual targets are 50–70% of the CEC for Ca and 10–20% for Mg.',
+  depth: { label: 'Application depth', surface: 'Surface', incorporated: '{{depth}} cm' },
+  editedTargets: 'Edited by you. The crop table has {{values}}.',
+  restoreTargets: 'Restore',
+  setUp: 'Set up',
+  needsInputs: 'Needs {{inputs}}',
+  completeTargets: 'Choose a crop or enter {{inputs}} to continue.',
+  completeFields: 'Enter a valid value for {{inputs}} to continue.',
+  completeBalance: 'Fill in both targets and both limestones to continue.',
+  cacl2Ph:
+    'This sample’s pH was measured in CaCl₂, which would inflate the dose. Choose another method.',
+} as const;

@@ -1,4 +1,33 @@
 import type { liming as en } from '../en/liming';
 import type { Translation } from '../translation';
 
-export const liming: Translation<typeof en> = {};
+export const liming: Translation<typeof en> = {
+  title: 'Calagem',
+  resultTitle: 'Necessidade de calagem · {{method}}',
+  layer: 'camada de {{layer}}',
+  gauge: { now: 'V atual', after: 'após', cropMax: 'máx. cultura', generalMax: 'máx.' },
+  crop: 'Cultura',
+  field: {
+    requiredV: 'V2 desejada',
+    prnt: 'PRNT',
+    caMgSum: 'Ca+Mg (X), cmolc/dm³',
+    maxAlSaturation: 'Al máx. (mt), %',
+    caTargetPct: 'Meta de Ca',
+    mgTargetPct: 'Meta de Mg',
+  },
+  limestoneField: { caoPct: 'CaO, %', mgoPct: 'MgO, %', prnt: 'PRNT, %' },
+  balanceHint: 'As metas usuais são 50–70% da CTC para Ca e 10–20% para Mg.',
+  depth: {
+    label: 'Profundidade de aplicação',
+    surface: 'Superfície',
+    incorporated: '{{depth}} cm',
+  },
+  editedTargets: 'Editado por você. Na tabela de culturas, {{values}}.',
+  restoreTargets: 'Restaurar',
+  setUp: 'Definir',
+  needsInputs: 'Requer {{inputs}}',
+  completeTargets: 'Escolha a cultura ou informe {{inputs}} para continuar.',
+  completeFields: 'Informe um valor válido para {{inputs}} para continuar.',
+  completeBalance: 'Preencha as duas metas e os dois calcários para continuar.',
+  cacl2Ph: 'O pH desta amostra foi medido em CaCl₂, o que aumentaria a dose. Escolha outro método.',
+};

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useFieldFocus } from '../../components/fields/useFieldFocus';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/screen/Screen';
+import { LIMING_FIELDS } from '../../services/liming/limingForm';
+import { TARGET_FIELDS } from '../../services/liming/limingRequest';
+import type { Calculation } from '../../services/records/recommendation';
+import { usePreferences } from '../../store/hooks';
+import { useLocale } from '../../utils/i18n/useLocale';
+import { CationTargetFields } from '../liming/CationTargetFields';
+import { FieldFocusContext } from '../liming/LimingInput';
+import { TargetFields } from '../liming/TargetFields';
+import type { CalculatorLayout } from '../shared/calculation/layout';
+
+function LimingTarget() {
+  const { t } = useLocale();
+  const form = usePreferences(({ limingForm }) => limingForm);
+  const { fieldProps } = useFieldFocus(LIMING_FIELDS);
+  return (
+    <FieldFocusContext value={fieldProps}>
+      <TargetFields form={form} />
+      <CationTargetFields fields={TARGET_FIELDS} />
+      <Notice
+        tone="info"
+        title={t('calculator.noSample.title')}
+        message={t('calculator.noSample.liming')}
+      />
+    </FieldFocusContext>
+  );
+}
+
+/** The Calculate tab before the first sample. A liming target can already be chosen. */
+export function NoSampleCalculator({
+  kind,
+  header,
+  hero,
+  selectors,
+}: CalculatorLayout & { kind: Calculation['kind'] }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  return (
+    <Screen
+      header={header}
+      hero={hero}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('common.addSample')}
+          onPress={() => navigation.navigate('SampleEditor')}
+        />
+      }
+    >
+      {selectors}
+      {kind === 'liming' ? (
+        <LimingTarget />
+      ) : (
+        <EmptyState
+          title={t('calculator.noSample.title')}
+          message={t('calculator.noSample.gypsum')}
+        />
+      )}
+    </Screen>
+  );
+}

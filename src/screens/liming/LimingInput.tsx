@@ -1,0 +1,64 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { TextField } from '../../components/fields/TextField';
+import type { useFieldFocus } from '../../components/fields/useFieldFocus';
+import { SPACING } from '../../components/theme/metrics';
+import {
+  getInitialValues,
+  validateLimingField,
+  type LimingField,
+} from '../../services/liming/limingForm';
+import { usePreferences } from '../../store/hooks';
+import { createRequiredContext } from '../../utils/createRequiredContext';
+import { formatNumberError } from '../../utils/i18n/formatNumberError';
+import { useLocale } from '../../utils/i18n/useLocale';
+import { useLimingFormActions } from '../shared/useLimingFormActions';
+
+type FieldFocusProps = ReturnType<typeof useFieldFocus<LimingField>>['fieldProps'];
+
+export const [FieldFocusContext, useFieldFocusProps] =
+  createRequiredContext<FieldFocusProps>('FieldFocusContext');
+
+interface LimingInputProps {
+  field: LimingField;
+  label: string;
+  accessibilityLabel?: string;
+  unit?: string;
+  /** Below this width the field moves to the next line of its `InputRow`. */
+  minWidth?: number;
+}
+
+/** One number of the liming form. It subscribes to its own text, so other keystrokes skip it. */
+export const LimingInput = memo(function LimingInput({
+  field,
+  minWidth = 130,
+  ...textFieldProps
+}: LimingInputProps) {
+  const locale = useLocale();
+  const { setText } = useLimingFormActions();
+  const focusProps = useFieldFocusProps()[field];
+  const text = usePreferences(({ limingForm: { texts, cropId } }) => {
+    const initialValue = getInitialValues(cropId)[field];
+    return texts[field] ?? (initialValue === undefined ? '' : locale.formatInput(initialValue));
+  });
+  return (
+    <TextField
+      {...textFieldProps}
+      {...focusProps}
+      inputMode="decimal"
+      value={text}
+      error={formatNumberError(validateLimingField(field, text), locale)}
+      onChangeText={(typedText) => setText(field, typedText)}
+      style={{ flexGrow: 1, flexBasis: minWidth }}
+    />
+  );
+});
+
+export function InputRow({ children }: { children: ReactNode }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

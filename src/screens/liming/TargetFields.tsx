@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { SelectField } from '../../components/fields/SelectField';
+import { LinkButton } from '../../components/LinkButton';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../components/theme/metrics';
+import { findCrop, getCropName, type Crop } from '../../services/crops/crops';
+import { findManualTargets, type LimingForm } from '../../services/liming/limingForm';
+import { TARGET_FIELDS, type TargetField } from '../../services/liming/limingRequest';
+import { formatInputName } from '../../services/text/formatMethod';
+import { formatList } from '../../utils/i18n/formatList';
+import { useLocale } from '../../utils/i18n/useLocale';
+import { useLimingFormActions } from '../shared/useLimingFormActions';
+import { InputRow, LimingInput } from './LimingInput';
+
+/** An edited target is remembered, so it must not pass for the crop table's on the next sample. */
+function EditedTargets({ crop, fields }: { crop: Crop; fields: TargetField[] }) {
+  const locale = useLocale();
+  const { setCrop } = useLimingFormActions();
+  if (fields.length === 0) return null;
+  const tableValues = fields.map(
+    (field) => `${formatInputName(field, locale)} = ${locale.formatNumber(crop[field])}`,
+  );
+  return (
+    <View style={styles.edited}>
+      <Text variant="caption" color="textSecondary" style={styles.editedText}>
+        {locale.t('liming.editedTargets', { values: formatList(tableValues, locale) })}
+      </Text>
+      <LinkButton label={locale.t('liming.restoreTargets')} onPress={() => setCrop(crop.id)} />
+    </View>
+  );
+}
+
+/** The crop and the two inputs that most methods share. */
+export function TargetFields({ form }: { form: LimingForm }) {
+  const { t, language } = useLocale();
+  const navigation = useNavigation();
+  const crop = findCrop(form.cropId);
+  const hasTypedTarget = TARGET_FIELDS.some((field) => form.texts[field]);
+  const noCropLabel = t(hasTypedTarget ? 'crops.manualTarget.title' : 'crops.selectorTitle');
+  return (
+    <View>
+      <InputRow>
+        <SelectField
+          label={t('liming.crop')}
+          value={crop ? getCropName(crop, language) : noCropLabel}
+          onPress={() => navigation.navigate('CropSelector')}
+          style={styles.crop}
+        />
+        <LimingInput field="requiredV" label={t('liming.field.requiredV')} unit="%" />
+        <LimingInput field="prnt" label={t('liming.field.prnt')} unit="%" />
+      </InputRow>
+      {crop && <EditedTargets crop={crop} fields={findManualTargets(form)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // One line on a tablet, and a line of its own on a phone.
+  crop: { flexGrow: 1, flexBasis: 280 },
+  edited: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  editedText: { flex: 1 },
+});

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+
+import { buildLimingInputs } from '../../services/liming/buildLimingInputs';
+import { calculateLimingNeed } from '../../services/liming/calculateLimingNeed';
+import type { LimingForm } from '../../services/liming/limingForm';
+import { LIMING_METHOD_IDS } from '../../services/liming/limingRequest';
+import type { LimingCalculation } from '../../services/records/recommendation';
+import type { Sample } from '../../services/records/sample';
+import { createRecord } from '../../utils/createRecord';
+import { useLocale } from '../../utils/i18n/useLocale';
+import type { Outcome } from '../shared/calculation/outcome';
+import { describeLimingBlocker } from './describeLimingBlocker';
+
+/** Runs every method on the sample and the form. */
+export function useLimingOutcomes(form: LimingForm, sample: Sample) {
+  const locale = useLocale();
+  return useMemo(
+    () =>
+      createRecord(LIMING_METHOD_IDS, (methodId): Outcome<LimingCalculation> => {
+        const inputs = buildLimingInputs({ ...form, methodId }, sample);
+        const result = calculateLimingNeed(inputs.request);
+        return result.status === 'calculated'
+          ? { calculation: { kind: 'liming', inputs, need: result } }
+          : { blocker: describeLimingBlocker(methodId, result, locale) };
+      }),
+    [form, sample, locale],
+  );
+}

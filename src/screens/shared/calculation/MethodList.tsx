@@ -1,0 +1,104 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { WarningList } from '../../../components/calculation/WarningList';
+import { Card } from '../../../components/Card';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { createStyles } from '../../../components/theme/createStyles';
+import { RADII, SPACING } from '../../../components/theme/metrics';
+import type { Sample } from '../../../services/records/sample';
+import type { MethodId } from '../../../services/text/formatMethod';
+import { formatWarnings } from '../../../services/text/formatWarnings';
+import { useLocale } from '../../../utils/i18n/useLocale';
+import { BlockerNotice } from './BlockerNotice';
+import { MethodRow } from './MethodRow';
+import type { Outcome } from './outcome';
+
+interface MethodListProps<Id extends MethodId> {
+  sample: Sample;
+  methodIds: readonly Id[];
+  outcomes: Record<Id, Outcome>;
+  selectedId: Id;
+  /** The inputs that only the selected method takes. */
+  options?: ReactNode;
+  getNote(methodId: Id): string | undefined;
+  onSelect(methodId: Id): void;
+}
+
+interface MethodDetailsProps {
+  sample: Sample;
+  outcome: Outcome;
+  options: ReactNode;
+}
+
+function MethodDetails({ sample, outcome: { calculation, blocker }, options }: MethodDetailsProps) {
+  const locale = useLocale();
+  const styles = useStyles();
+  const warnings = calculation ? formatWarnings(calculation.need, sample.depthCm, locale) : [];
+  const fault = blocker?.setupLabel === undefined ? blocker : undefined;
+  if (!options && !fault && warnings.length === 0) return null;
+  return (
+    <View style={styles.details}>
+      {options}
+      {fault && <BlockerNotice blocker={fault} sampleId={sample.id} />}
+      {calculation && <WarningList need={calculation.need} sampleDepthCm={sample.depthCm} />}
+    </View>
+  );
+}
+
+/** All methods with their results side by side. The selected one opens to its inputs and notices. */
+export function MethodList<Id extends MethodId>({
+  sample,
+  methodIds,
+  outcomes,
+  selectedId,
+  options,
+  getNote,
+  onSelect,
+}: MethodListProps<Id>) {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const maxNeedTha = Math.max(
+    ...methodIds.map((id) => outcomes[id].calculation?.need.needTha ?? 0),
+  );
+  return (
+    <Section
+      title={t('calculator.method')}
+      trailing={
+        <Text variant="caption" color="textSecondary">
+          {t('calculation.unit.t/ha')}
+        </Text>
+      }
+    >
+      <Card isFlush role="radiogroup" aria-label={t('calculator.method')} style={styles.card}>
+        {methodIds.map((methodId) => {
+          const outcome: Outcome = outcomes[methodId];
+          const needTha = outcome.calculation?.need.needTha;
+          const isSelected = methodId === selectedId;
+          return (
+            <View key={methodId} style={isSelected && styles.selected}>
+              <MethodRow
+                methodId={methodId}
+                isSelected={isSelected}
+                needTha={needTha}
+                barLength={needTha && needTha / maxNeedTha}
+                note={getNote(methodId)}
+                blockerTitle={outcome.blocker?.title}
+                setupLabel={outcome.blocker?.setupLabel}
+                onSelect={onSelect}
+              />
+              {isSelected && <MethodDetails sample={sample} outcome={outcome} options={options} />}
+            </View>
+          );
+        })}
+      </Card>
+    </Section>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  card: { padding: SPACING.xs },
+  selected: { borderRadius: RADII.card - SPACING.xs, backgroundColor: colors.primaryContainer },
+  details: { gap: SPACING.md, padding: 10, paddingTop: SPACING.xs },
+}));
