@@ -61,4 +61,4 @@ function checkBundle(platform, outputDirectory) {
   return `${modulePaths.length} modules, ${(byteCount / 1e6).toFixed(2)} MB of bytecode`;
 }
 
-module.exports = { checkBundle };
+module.exports = { checkBundle, writeBundle };

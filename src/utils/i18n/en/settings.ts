@@ -1,1 +1,32 @@
-export const settings = {} as const;
+export const settings = {
+  technician: {
+    title: 'Responsible technician',
+    add: 'Add your details',
+    addHint: 'Name, registration and signature for your reports',
+    noRegistration: 'No registration number',
+    intro: 'Every new report starts with these details. Reports already issued do not change.',
+    name: 'Name',
+    nameRequired: 'Enter the name that this signature belongs to.',
+    registration: 'Registration number',
+    registrationHint: 'CREA or CFTA, as it should be printed.',
+    savedSignature: 'Saved signature',
+    signatureHint: 'Optional. It is filled in only on reports under this name.',
+  },
+  units: {
+    section: 'Units',
+    title: 'Default units',
+    intro: 'New samples start in these units. Saved samples keep their own.',
+    presetSection: 'Units of your usual lab',
+    presetDescription: 'K in {{K}}, organic matter in {{organicMatter}}, clay in {{clayPct}}',
+    attributeSection: 'Unit of each attribute',
+    custom: '{{unit}}, with your own changes',
+    fixedUnits: 'P is always in mg/dm³, and remaining P in mg/L.',
+  },
+  converterHint: 'Between cmolc, mmolc, mg, % and g/kg',
+  language: {
+    title: 'Language',
+    system: 'Same as the phone',
+    hint: 'New reports are written in this language too.',
+  },
+  aboutHint: 'Privacy, sources and licences',
+} as const;

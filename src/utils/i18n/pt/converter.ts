@@ -1,4 +1,17 @@
 import type { converter as en } from '../en/converter';
 import type { Translation } from '../translation';
 
-export const converter: Translation<typeof en> = {};
+export const converter: Translation<typeof en> = {
+  title: 'Conversor de unidades',
+  attribute: 'Atributo',
+  value: 'Valor',
+  fromUnit: 'De',
+  toUnit: 'Para',
+  swap: 'Inverter unidades',
+  resultLabel: '{{name}}: {{value}} {{unit}} equivale a',
+  emptyResultLabel: '{{name}}: digite um valor para converter',
+  factor: 'Fator',
+  rounding: 'O resultado é arredondado para 3 algarismos significativos.',
+  densityNote:
+    'Os laboratórios usam g/dm³ e g/kg como equivalentes, como se 1 dm³ de solo pesasse 1 kg.',
+};

@@ -1,0 +1,117 @@
+import { UNIT_PRESETS } from '../../src/services/soil/units';
+import type { OpenOptions } from '../support/PreviewApp';
+import { expect } from '../support/test';
+import { defineScene, type SceneContext } from './support/defineScene';
+
+const SIGNATURE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 100" width="300" height="100"><path d="M20 70C60 0 80 10 60 80c30-60 40 10 60-25s25 30 45 0 25 20 45 0q30 10 70-15" fill="none" stroke="navy" stroke-width="3"/></svg>`;
+const TECHNICIAN = {
+  technicianName: 'Tech B',
+  technicianReg: 'CREA-MG 123456/D',
+  signatureDataUri: `data:image/svg+xml;base64,${btoa(SIGNATURE_SVG)}`,
+};
+const LONG_NAME = 'Cooperativa Agropecuária dos Produtores Rurais do Alto Paranaíba, '.repeat(2);
+
+/** Opens Settings, then each of `rowTitles` in turn. */
+async function openSettings(
+  { page, app, t }: SceneContext,
+  rowTitles: string[],
+  options?: OpenOptions,
+) {
+  await app.open(options);
+  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  for (const name of rowTitles) await page.getByRole('button', { name }).click();
+}
+
+function openTechnician(scene: SceneContext, options?: OpenOptions) {
+  return openSettings(scene, [scene.t('settings.technician.add')], options);
+}
+
+function fillName({ page, t }: SceneContext, name: string) {
+  return page.getByRole('textbox', { name: t('settings.technician.name') }).fill(name);
+}
+
+async function waitForSaveError({ page, t }: SceneContext) {
+  await expect(page.getByText(t('common.saveError.title'))).toBeVisible();
+}
+
+defineScene('settings-empty', (scene) => openSettings(scene, []));
+
+defineScene('settings-filled', (scene) => openSettings(scene, [], { settings: TECHNICIAN }));
+
+defineScene('settings-long-text', (scene) => {
+  const defaultUnits = { ...UNIT_PRESETS['mmolc/dm3'], K: 'mg/dm3' } as const;
+  const settings = { technicianName: LONG_NAME.slice(0, 120), defaultUnits };
+  return openSettings(scene, [], { settings });
+});
+
+defineScene('settings-save-error', async (scene) => {
+  await openSettings(scene, [], { faults: ['fullStorage'] });
+  await scene.page.getByRole('radio', { name: 'English' }).click();
+  await waitForSaveError(scene);
+});
+
+defineScene('technician-empty', (scene) => openTechnician(scene));
+
+defineScene('technician-filled', (scene) =>
+  openSettings(scene, [TECHNICIAN.technicianName], { settings: TECHNICIAN }),
+);
+
+defineScene('technician-invalid', async (scene) => {
+  const { page, t } = scene;
+  await openTechnician(scene, { faults: ['deniedPhotoPermission'] });
+  await fillName(scene, LONG_NAME);
+  await page.getByRole('button', { name: t('report.signature.chooseImage') }).click();
+  await expect(page.getByText('120')).toBeVisible();
+});
+
+defineScene('technician-save-error', async (scene) => {
+  await openTechnician(scene, { faults: ['fullStorage'] });
+  await fillName(scene, TECHNICIAN.technicianName);
+  await scene.page.getByRole('button', { name: scene.t('common.save') }).click();
+  await waitForSaveError(scene);
+});
+
+defineScene('technician-discard', async (scene) => {
+  await openTechnician(scene);
+  await fillName(scene, TECHNICIAN.technicianName);
+  await scene.page.getByRole('button', { name: scene.t('common.cancel') }).click();
+});
+
+defineScene('default-units', (scene) => openSettings(scene, [scene.t('settings.units.title')]));
+
+defineScene('default-units-save-error', async (scene) => {
+  await openSettings(scene, [scene.t('settings.units.title')], { faults: ['fullStorage'] });
+  await scene.page.getByRole('radio', { name: /^mmolc/ }).click();
+  await waitForSaveError(scene);
+});
+
+async function openConverter(scene: SceneContext, attributeName: string, value: string) {
+  const { page, t } = scene;
+  await openSettings(scene, [t('converter.title')]);
+  await page.getByRole('radio', { name: attributeName }).click();
+  await page.getByRole('textbox', { name: t('converter.value') }).fill(value);
+}
+
+defineScene('converter-empty', (scene) => openSettings(scene, [scene.t('converter.title')]));
+
+defineScene('converter-filled', (scene) => openConverter(scene, scene.t('soil.name.K'), '2,2'));
+
+defineScene('converter-density-note', async (scene) => {
+  await openConverter(scene, scene.t('soil.name.organicMatter'), '32,47');
+  await scene.page.getByRole('radio', { name: 'g/dm³' }).first().click();
+});
+
+defineScene('converter-invalid', async (scene) => {
+  await openConverter(scene, scene.t('soil.name.Al'), '<0,1');
+  await expect(scene.page.getByText(scene.t('common.numberError.detectionLimit'))).toBeVisible();
+});
+
+defineScene('about', (scene) => openSettings(scene, [scene.t('settings.aboutHint')]));
+
+defineScene('licences', (scene) =>
+  openSettings(scene, [scene.t('settings.aboutHint'), scene.t('about.licences.hint')]),
+);
+
+defineScene('licence-text', (scene) =>
+  openSettings(scene, [scene.t('settings.aboutHint'), scene.t('about.licences.hint'), 'Inter OFL']),
+);

@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { UnitSelector } from '../../components/fields/UnitSelector';
+import { Text } from '../../components/Text';
+import { RADII, SPACING } from '../../components/theme/metrics';
+import type { Unit, UnitAttribute } from '../../services/soil/units';
+import { getUnitOptions } from '../../services/text/getUnitOptions';
+import { useLocale } from '../../utils/i18n/useLocale';
+
+interface AttributeUnitRowProps {
+  attribute: UnitAttribute;
+  unit: Unit;
+  onChange(unit: Unit): void;
+}
+
+export function AttributeUnitRow({ attribute, unit, onChange }: AttributeUnitRowProps) {
+  const { t } = useLocale();
+  const symbol = t(`soil.symbol.${attribute}`);
+  const name = t(`soil.name.${attribute}`);
+  return (
+    <View style={styles.row}>
+      <Text aria-hidden variant="bodyStrong" style={styles.label}>
+        {symbol}
+        {name !== symbol && <Text variant="caption" color="textSecondary">{`  ${name}`}</Text>}
+      </Text>
+      <UnitSelector
+        label={t('common.unitOf', { name })}
+        options={getUnitOptions(attribute)}
+        value={unit}
+        onChange={onChange}
+        style={styles.selector}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.sm,
+    paddingLeft: SPACING.lg,
+  },
+  label: { flex: 1 },
+  selector: { minWidth: 120, alignSelf: 'center', borderRadius: RADII.input },
+});
