@@ -35,14 +35,15 @@ export function UnitSelector<Value extends string>({
   const styles = useStyles();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label;
+  const hasChoice = options.length > 1;
   const closeSheet = () => setIsSheetOpen(false);
 
   const face = (
-    <View aria-hidden style={styles.face}>
+    <View aria-hidden={hasChoice} style={styles.face}>
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
         {selectedLabel}
       </Text>
-      <Icon icon={ChevronDown} size={14} color="textSecondary" />
+      {hasChoice && <Icon icon={ChevronDown} size={14} color="textSecondary" />}
     </View>
   );
   const pickerProps = {
@@ -51,6 +52,7 @@ export function UnitSelector<Value extends string>({
     children: options.map((option) => <Picker.Item key={option.value} {...option} />),
   };
 
+  if (!hasChoice) return <View style={[styles.selector, style]}>{face}</View>;
   // On iOS the picker is a tall wheel, so it opens in a sheet.
   if (Platform.OS === 'ios') {
     return (

@@ -3,6 +3,12 @@ import type { TextInput } from 'react-native';
 
 import { createRecord } from '../../utils/createRecord';
 
+export interface FieldFocusProps {
+  ref(input: TextInput | null): void;
+  enterKeyHint: 'next' | 'done';
+  onSubmitEditing(): void;
+}
+
 /**
  * Moves the focus down the mounted fields of a form with the keyboard's Next key.
  * `fieldNames` lists them from top to bottom and must keep its identity between renders.
@@ -24,9 +30,9 @@ export function useFieldFocus<Name extends string>(fieldNames: readonly Name[]) 
     }
 
     /** Spread `fieldProps[name]` on that field's input. */
-    const fieldProps = createRecord(fieldNames, (name) => ({
-      ref: (input: TextInput | null) => void inputs.set(name, input),
-      enterKeyHint: name === fieldNames.at(-1) ? ('done' as const) : ('next' as const),
+    const fieldProps = createRecord(fieldNames, (name): FieldFocusProps => ({
+      ref: (input) => void inputs.set(name, input),
+      enterKeyHint: name === fieldNames.at(-1) ? 'done' : 'next',
       onSubmitEditing: () => focusNextField(name),
     }));
 
