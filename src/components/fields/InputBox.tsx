@@ -67,7 +67,7 @@ export function InputBox({
         autoCorrect={false}
         maxFontSizeMultiplier={getMaxFontScale(FONT_SIZE)}
         placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.primary}
+        selectionColor={Platform.select({ ios: colors.primary })}
         underlineColorAndroid="transparent"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

@@ -12,12 +12,12 @@ export const useBoxStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
-  },
-  focused: {
-    borderColor: colors.primary,
-    outlineColor: colors.primary,
+    // Only the outline's colour may change: iOS reparents the box's children when its width does,
+    // which takes the focus from the input.
+    outlineColor: 'transparent',
     outlineStyle: 'solid',
     outlineWidth: 1,
   },
+  focused: { borderColor: colors.primary, outlineColor: colors.primary },
   invalid: { borderColor: colors.ratings.critical.bar, outlineColor: colors.ratings.critical.bar },
 }));

@@ -1,10 +1,12 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import type { FieldProps } from '../../components/fields/Field';
 import { SelectField } from '../../components/fields/SelectField';
 import { Sheet } from '../../components/overlays/Sheet';
+import { PAGE_MARGIN } from '../../components/theme/metrics';
 import { useColors } from '../../components/theme/useColors';
 import { useServices } from '../../services/platform/useServices';
 import { getToday, type CalendarDate } from '../../utils/calendarDate';
@@ -54,9 +56,12 @@ export function DateField({ value, onChange, ...field }: DateFieldProps) {
           onClose={closePicker}
           footer={<Button label={t('common.done')} onPress={closePicker} />}
         >
-          {picker}
+          <View style={styles.fullWidth}>{picker}</View>
         </Sheet>
       )}
     </>
   );
 }
+
+// The iOS calendar is as wide as the narrowest phone.
+const styles = StyleSheet.create({ fullWidth: { marginHorizontal: -PAGE_MARGIN } });
