@@ -1,6 +1,9 @@
 import type { report as en } from '../en/report';
 import type { Translation } from '../translation';
 
+const FURROW_UNITS =
+  'L e P são as medidas do sulco em dm, a camada está em cm e n é o comprimento em m.';
+
 export const report: Translation<typeof en> = {
   kind: { liming: 'Calagem', gypsum: 'Gessagem' },
   signature: {
@@ -20,9 +23,123 @@ export const report: Translation<typeof en> = {
     unreadable: 'Não foi possível ler esta imagem. Escolha outra ou desenhe a assinatura.',
   },
   form: {
+    title: 'Laudo',
+    recommendationSaved: 'Recomendação salva',
+    customerSection: 'Cliente e amostra',
+    technicianSection: 'Responsável técnico',
+    label: {
+      customerName: 'Cliente',
+      sampleLabel: 'Identificação da amostra',
+      technicianName: 'Nome do responsável',
+      technicianReg: 'Registro profissional',
+    },
     required: {
       customerName: 'Informe o nome do cliente.',
       technicianName: 'Informe o nome do responsável técnico.',
     },
+    registrationPlaceholder: 'CREA ou CFTA, opcional',
+    signatureHint: {
+      optional: 'Opcional. Sem ela, o PDF traz uma linha em branco para assinar à mão.',
+      saved: 'Esta é a assinatura salva em Ajustes. Limpe-a para desenhar outra.',
+      otherName: 'A assinatura salva em Ajustes só é usada com o nome salvo.',
+    },
+    keepTechnician: 'Guardar em Ajustes',
+    keepTechnicianDescription: 'Preenche nome, registro e assinatura da próxima vez.',
+    generate: 'Gerar PDF',
+    generating: 'Gerando PDF…',
+  },
+  pdfError: {
+    title: 'Não foi possível gerar o PDF',
+    message: 'Nada se perdeu. Tente de novo e, se continuar falhando, libere espaço no celular.',
+  },
+  preview: {
+    title: 'Prévia do laudo',
+    savedOn: 'PDF salvo em {{date}}',
+    share: 'Compartilhar',
+    openSample: 'Ver amostra',
+    shareError: {
+      title: 'Não foi possível compartilhar',
+      message: 'O laudo continua salvo. Tente de novo e, se continuar falhando, libere espaço.',
+    },
+  },
+  recommendation: {
+    title: 'Recomendação',
+    earlierValues:
+      'A amostra foi editada depois desta recomendação, que mantém os valores usados no cálculo.',
+    reports: 'Laudos',
+    noReports: 'Nenhum PDF ainda. Toque em Novo laudo para assinar e enviar.',
+    parameters: 'Método e metas',
+    newReport: 'Novo laudo',
+  },
+  outcome: {
+    title: {
+      liming: 'Recomendação de calagem',
+      gypsum: 'Recomendação de gessagem',
+      gypsumEstimate: 'Estimativa de gessagem',
+    },
+    need: 'Necessidade para {{layer}}',
+    needAtPrnt: 'Necessidade para {{layer}}, PRNT {{prnt}}%',
+    subsoilNeed: 'Necessidade para 20–40 cm',
+    estimate: 'Estimativa pela camada de {{layer}}',
+    dose: 'Dose, {{geometry}}',
+    total: 'Total para {{extent}}',
+    currentV: 'A saturação por bases é de {{currentV}}%.',
+    projectedV:
+      'Saturação por bases esperada após a calagem: {{projectedV}}% (hoje {{currentV}}%).',
+    indication: {
+      indicated:
+        'A gessagem é indicada: a camada de 20–40 cm atende a pelo menos um critério do método.',
+      notIndicated: 'A camada de 20–40 cm não atende a nenhum critério do método.',
+      notAssessed:
+        'O subsolo não foi analisado. Aplique esta dose somente se uma análise da camada de 20–40 cm atender a pelo menos um critério do método.',
+      zeroEstimate:
+        'O subsolo não foi analisado, então isto não descarta a gessagem. Ela é indicada se uma análise da camada de 20–40 cm atender a pelo menos um critério do método.',
+    },
+  },
+  parameter: {
+    method: 'Método',
+    crop: 'Cultura',
+    requiredV: 'V2 desejada',
+    caMgSum: 'Ca+Mg desejado (X)',
+    maxAlSaturation: 'Saturação por Al tolerada (mt)',
+    cecShares: 'Metas na CTC',
+    limestone: 'Calcário',
+    application: 'Aplicação',
+    cropCycle: 'Ciclo da cultura',
+  },
+  origin: { cropTable: 'da tabela de culturas', technician: 'a critério do responsável técnico' },
+  application: { surface: 'Em superfície', incorporated: 'Incorporado até {{depth}} cm' },
+  cropCycle: { annual: 'Anual', perennial: 'Perene' },
+  document: {
+    issuedOn: 'Emitida em {{date}}',
+    customer: 'Cliente',
+    sample: 'Amostra',
+    location: 'Local',
+    sampled: 'Coleta',
+    warning: 'Atenção:',
+    analysis: 'Análise de solo e fertigrama',
+    calculation: 'Memória de cálculo',
+    layer: {
+      topsoil: 'Os valores são os da amostra superficial.',
+      subsoil: 'Os valores são os da camada de 20–40 cm.',
+    },
+    units: {
+      soil: 'O cálculo usa cátions em cmolc/dm³, K em mg/dm³ e argila em %.',
+      pit: 'C, L e P são as medidas da cova em dm, a camada está em cm e n é o número de covas.',
+      furrowRect: FURROW_UNITS,
+      furrowTri: FURROW_UNITS,
+      plant:
+        'A copa está em dm², a profundidade P em dm e a camada em cm; n é o número de plantas.',
+      area: 'A profundidade P e a camada estão em cm, a cobertura em % e a área em ha.',
+    },
+    sources: 'Fontes',
+    technician: 'Responsável técnico',
+    calculatedOn: 'Calculado com o Solalvo em {{date}}',
+  },
+  source: {
+    method: 'Método: {{source}}. {{scope}} {{evidence}}',
+    cropTargets: '{{targets}}: Quadro 8.1 da 5ª Aproximação (CFSEMG, 1999), conforme transcrições.',
+    classes:
+      'Classes de fertilidade: {{sources}}. Não são específicas da cultura; transcrições independentes coincidem.',
   },
 };

@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import { Fragment } from 'react';
+
+import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import type { ReportSummary } from '../../services/records/report';
+import { useLocale } from '../../utils/i18n/useLocale';
+
+export function ReportSection({ reports }: { reports: readonly ReportSummary[] }) {
+  const { t, formatTimestamp } = useLocale();
+  const navigation = useNavigation();
+  return (
+    <Section title={t('report.recommendation.reports')}>
+      {reports.length === 0 ? (
+        <Notice tone="info" message={t('report.recommendation.noReports')} />
+      ) : (
+        <Card isFlush>
+          {reports.map(({ id, customerName, technicianName, createdAt }, index) => (
+            <Fragment key={id}>
+              {index > 0 && <Divider />}
+              <ListRow
+                icon={FileCheck}
+                title={customerName}
+                subtitle={`PDF · ${formatTimestamp(createdAt)} · ${technicianName}`}
+                onPress={() => navigation.navigate('ReportPreview', { reportId: id })}
+              />
+            </Fragment>
+          ))}
+        </Card>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,231 @@
+import { html } from '../html';
+
+/**
+ * Chromium lays the page out 688 px wide and WebKit about 644 px, so widths are relative. Neither
+ * prints backgrounds by default, so rules are borders or SVG. The 14 mm margin equals the padding
+ * that the PDF writer passes on iOS.
+ */
+export const PAGE_STYLES = html`<style>
+  @page {
+    size: A4;
+    margin: 14mm;
+  }
+  :root {
+    --ink: #211812;
+    --muted: #5f544b;
+    --rule: #d9d2c6;
+    color-scheme: only light;
+    -webkit-text-size-adjust: 100%;
+  }
+  * {
+    box-sizing: border-box;
+    min-width: 0;
+    margin: 0;
+    padding: 0;
+  }
+  body {
+    color: var(--ink);
+    font:
+      11.5px/1.35 -apple-system,
+      Roboto,
+      Helvetica,
+      Arial,
+      sans-serif;
+    overflow-wrap: anywhere;
+  }
+  h1 {
+    font-size: 2.1em;
+    line-height: 1.15;
+    letter-spacing: -0.01em;
+  }
+  h2 {
+    margin-bottom: 0.35em;
+    font-size: 1.3em;
+  }
+  h3 {
+    margin-top: 0.6em;
+    font-size: 1em;
+  }
+  b {
+    font-weight: 600;
+  }
+  svg {
+    display: block;
+  }
+  section {
+    margin-top: 1.15em;
+  }
+  small,
+  dt,
+  .fine-print {
+    color: var(--muted);
+    font-size: 0.85em;
+  }
+  .muted {
+    color: var(--muted);
+  }
+  .typed {
+    white-space: pre-wrap;
+  }
+  .unbroken {
+    break-inside: avoid;
+    page-break-inside: avoid;
+  }
+
+  header {
+    display: flex;
+    align-items: center;
+    gap: 1.1em;
+    margin-bottom: 1em;
+  }
+  .logo {
+    flex: none;
+    width: 46px;
+    height: 46px;
+  }
+  .facts {
+    display: flex;
+    flex-wrap: wrap;
+    gap: 0.5em 2.4em;
+  }
+  .identification .facts > div {
+    flex-grow: 1;
+  }
+  .identification dd {
+    font-size: 1.15em;
+  }
+
+  .outcome {
+    padding: 1em 1.4em;
+    border: 1.5px solid var(--ink);
+    border-radius: 12px;
+  }
+  .figures {
+    display: flex;
+    gap: 0.8em 1.4em;
+  }
+  .figure {
+    display: flex;
+    flex: 1;
+    flex-direction: column;
+    justify-content: space-between;
+  }
+  .figure strong {
+    font-size: 2.7em;
+    line-height: 1.2;
+    letter-spacing: -0.02em;
+  }
+  .verdict {
+    flex: 2;
+    align-self: center;
+    font-size: 1.8em;
+    font-weight: 700;
+  }
+  .explanation {
+    margin-top: 0.6em;
+    padding-top: 0.7em;
+    border-top: 1px solid var(--rule);
+  }
+  .criteria li {
+    display: grid;
+    grid-template-columns: repeat(3, 1fr);
+    gap: 1.4em;
+    margin-top: 0.3em;
+  }
+  .met {
+    font-weight: 600;
+  }
+  .warning {
+    margin-top: 0.6em;
+    padding-left: 0.8em;
+    border-left: 3px solid #dd6b1c;
+  }
+
+  .fertigram {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    column-gap: 1.6em;
+  }
+  .bar-row {
+    display: grid;
+    grid-template-columns: 18% 23% 1fr 25%;
+    align-items: center;
+    gap: 0.6em;
+    padding: 0.13em 0;
+    font-size: 0.95em;
+  }
+  .bar-value {
+    text-align: right;
+  }
+  .empty-track {
+    height: 8px;
+    border: 1px dashed var(--muted);
+    border-radius: 4px;
+  }
+  .analysis .facts {
+    column-gap: 1.8em;
+    margin-top: 0.5em;
+    font-size: 0.95em;
+  }
+  .analysis .facts > div {
+    display: flex;
+    gap: 0.4em;
+  }
+  .analysis dt {
+    font-size: 1em;
+  }
+
+  .introduction {
+    margin-bottom: 0.6em;
+  }
+  .step {
+    display: grid;
+    grid-template-columns: 21% 1fr 1fr 17%;
+    column-gap: 1em;
+    padding: 0.35em 0;
+    border-top: 1px solid var(--rule);
+    font-size: 0.95em;
+  }
+  .step-result {
+    text-align: right;
+  }
+  .step-note {
+    grid-column: 2 / -1;
+    margin-top: 0.15em;
+    font-style: italic;
+  }
+
+  .signature {
+    margin-top: 0.8em;
+    text-align: center;
+  }
+  .signature b {
+    font-size: 1.15em;
+  }
+  .signature-line {
+    display: flex;
+    align-items: flex-end;
+    justify-content: center;
+    width: 75mm;
+    max-width: 100%;
+    height: 21mm;
+    margin: 0 auto 0.4em;
+    border-bottom: 1px solid var(--ink);
+  }
+  .signature img {
+    max-width: 100%;
+    max-height: 20mm;
+    object-fit: contain;
+  }
+  footer {
+    display: flex;
+    justify-content: space-between;
+    gap: 0.3em 3em;
+    margin-top: 1.2em;
+    padding-top: 0.6em;
+    border-top: 1px solid var(--rule);
+  }
+  footer p:first-child {
+    flex: none;
+  }
+</style>`;

@@ -1,0 +1,45 @@
+import type { Locale } from '../../../utils/i18n/locale';
+import type { Recommendation } from '../../records/recommendation';
+import { formatMethodInfo } from '../../text/formatMethod';
+import { joinValueAndUnit } from '../../text/formatSoilValue';
+import { formatSteps, type FormattedStep } from '../../text/formatSteps';
+import { getAllSteps } from '../getAllSteps';
+import { html, type Html } from '../html';
+
+function renderStep({ name, formula, substitution, result, note }: FormattedStep): Html {
+  return html`<div class="step unbroken">
+    <p class="step-name">${name}</p>
+    <p class="step-formula muted">${formula}</p>
+    <p class="step-substitution">${substitution}</p>
+    <p class="step-result"><b>${joinValueAndUnit(result)}</b></p>
+    ${note && html`<p class="step-note">${note}</p>`}
+  </div>`;
+}
+
+/** The steps are in canonical units, which can differ from those of the printed analysis. */
+function formatUnitNotes(recommendation: Recommendation, { t }: Locale): string {
+  const soilUnits = t('report.document.units.soil');
+  if (recommendation.kind === 'gypsum') {
+    const isEstimate = recommendation.need.indication === 'notAssessed';
+    return `${t(`report.document.layer.${isEstimate ? 'topsoil' : 'subsoil'}`)} ${soilUnits}`;
+  }
+  const mode = recommendation.quantity?.geometry.mode;
+  if (!mode) return soilUnits;
+  return `${soilUnits} ${t(`report.document.units.${mode}`)}`;
+}
+
+export function renderCalculation(recommendation: Recommendation, locale: Locale): Html {
+  const { summary } = formatMethodInfo(recommendation.inputs.request.methodId, locale);
+  const [firstStep, ...otherSteps] = formatSteps(getAllSteps(recommendation), locale).map(
+    renderStep,
+  );
+  // WebKit ignores `break-after: avoid`, so the heading shares a block with the first step.
+  return html`<section>
+    <div class="unbroken">
+      <h2>${locale.t('report.document.calculation')}</h2>
+      <p class="fine-print introduction">${summary} ${formatUnitNotes(recommendation, locale)}</p>
+      ${firstStep}
+    </div>
+    ${otherSteps}
+  </section>`;
+}

@@ -1,0 +1,49 @@
+import { toCalendarDate } from '../../../utils/calendarDate';
+import type { Locale } from '../../../utils/i18n/locale';
+import { LOGO_BACKGROUND, LOGO_PATHS } from '../../../utils/logo';
+import type { Sample } from '../../records/sample';
+import { formatLayer } from '../../text/formatAmounts';
+import { html, type Html } from '../html';
+import type { ReportDetails } from '../reportDetails';
+import { renderFacts, renderTypedText, type Fact } from './renderFacts';
+
+const SOIL_LAYER_COLORS = ['#2A1A12', '#6B3018', '#B5502A', '#E39A45'];
+
+const LOGO = html`<svg class="logo" viewBox="0 0 96 96" aria-hidden="true">
+  <rect width="96" height="96" rx="22" fill="${LOGO_BACKGROUND}" />
+  ${LOGO_PATHS.map(({ d, fill }) => html`<path d="${d}" fill="${fill}" />`)}
+</svg>`;
+
+const SOIL_RULE = html`<svg width="100%" height="5" aria-hidden="true">
+  ${SOIL_LAYER_COLORS.map(
+    (fill, index) => html`<rect x="${index * 25}%" width="100%" height="5" fill="${fill}" />`,
+  )}
+</svg>`;
+
+export function renderHeader(title: string, createdAt: string, locale: Locale): Html {
+  const date = locale.formatLongDate(toCalendarDate(new Date(createdAt)));
+  return html`<header>
+      ${LOGO}
+      <div>
+        <h1>${title}</h1>
+        <p class="muted">${locale.t('report.document.issuedOn', { date })}</p>
+      </div>
+    </header>
+    ${SOIL_RULE}`;
+}
+
+export function renderIdentification(details: ReportDetails, sample: Sample, locale: Locale): Html {
+  const { t, formatDate } = locale;
+  const facts: Fact[] = [
+    { label: t('report.document.customer'), value: renderTypedText(details.customerName) },
+    { label: t('report.document.sample'), value: renderTypedText(details.sampleLabel) },
+  ];
+  if (sample.location !== '') {
+    facts.push({ label: t('report.document.location'), value: renderTypedText(sample.location) });
+  }
+  facts.push({
+    label: t('report.document.sampled'),
+    value: `${formatDate(sample.sampledAt)} · ${formatLayer(sample.depthCm, locale)}`,
+  });
+  return html`<section class="identification">${renderFacts(facts)}</section>`;
+}

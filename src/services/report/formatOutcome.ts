@@ -1,0 +1,125 @@
+import type { Locale } from '../../utils/i18n/locale';
+import type {
+  GypsumRecommendation,
+  LimingRecommendation,
+  Recommendation,
+} from '../records/recommendation';
+import { formatDose, formatLayer, formatNeed, formatTotal } from '../text/formatAmounts';
+import { formatCriterion, type FormattedCriterion } from '../text/formatCriterion';
+import { formatExtent, formatGeometry } from '../text/formatGeometry';
+import type { FormattedValue } from '../text/formatSoilValue';
+
+export interface Figure {
+  label: string;
+  value: FormattedValue;
+  /** Each limestone's part of `value`. Empty unless the product is a mix. */
+  shares: { name: string; value: FormattedValue }[];
+}
+
+/** What a stored recommendation concluded, for its screens and its report. */
+export interface Outcome {
+  title: string;
+  need: Figure;
+  /** The dose, and the total when its count or area was given. */
+  quantities: Figure[];
+  /** "Liming not required" or "Gypsum not required". */
+  verdict?: string;
+  /** The expected base saturation, or the sentence that introduces `criteria`. */
+  explanation?: string;
+  /** Gypsum only. */
+  criteria: FormattedCriterion[];
+}
+
+function formatFigure(
+  label: string,
+  amount: number,
+  shareAmounts: readonly number[] = [],
+  formatAmount: (amount: number) => FormattedValue,
+  { t }: Locale,
+): Figure {
+  const shares = shareAmounts.map((shareAmount, index) => ({
+    name: t('calculation.limestone', { number: index + 1 }),
+    value: formatAmount(shareAmount),
+  }));
+  return { label, value: formatAmount(amount), shares };
+}
+
+function formatLimingNeed({ need, inputs }: LimingRecommendation, locale: Locale): Figure {
+  const { t, formatNumber } = locale;
+  const { needTha, layerDepthCm, limestoneDosesTha } = need;
+  const { prnt } = inputs.request;
+  const layer = formatLayer(layerDepthCm, locale);
+  const label =
+    prnt === undefined || limestoneDosesTha || needTha === 0
+      ? t('report.outcome.need', { layer })
+      : t('report.outcome.needAtPrnt', { layer, prnt: formatNumber(prnt) });
+  const shareAmounts = needTha === 0 ? [] : limestoneDosesTha;
+  return formatFigure(label, needTha, shareAmounts, (tha) => formatNeed(tha, locale), locale);
+}
+
+function formatQuantities({ quantity }: LimingRecommendation, locale: Locale): Figure[] {
+  if (!quantity) return [];
+  const { geometry, dose, doseUnit, totalProductKg, limestoneShares } = quantity;
+  const doseFigure = formatFigure(
+    locale.t('report.outcome.dose', { geometry: formatGeometry(geometry, locale) }),
+    dose,
+    limestoneShares?.map((share) => share.dose),
+    (amount) => formatDose(amount, doseUnit, locale),
+    locale,
+  );
+  const extent = formatExtent(geometry, locale);
+  if (totalProductKg === undefined || extent === undefined) return [doseFigure];
+  const totalFigure = formatFigure(
+    locale.t('report.outcome.total', { extent }),
+    totalProductKg,
+    limestoneShares?.flatMap((share) => share.totalProductKg ?? []),
+    (kg) => formatTotal(kg, locale),
+    locale,
+  );
+  return [doseFigure, totalFigure];
+}
+
+function formatSaturation({ need }: LimingRecommendation, { t, formatFixed }: Locale) {
+  if (need.currentV === undefined || need.projectedV === undefined) return undefined;
+  const currentV = formatFixed(need.currentV, 1);
+  return need.needTha === 0
+    ? t('report.outcome.currentV', { currentV })
+    : t('report.outcome.projectedV', { currentV, projectedV: formatFixed(need.projectedV, 1) });
+}
+
+function formatLimingOutcome(recommendation: LimingRecommendation, locale: Locale): Outcome {
+  const { t } = locale;
+  return {
+    title: t('report.outcome.title.liming'),
+    need: formatLimingNeed(recommendation, locale),
+    quantities: formatQuantities(recommendation, locale),
+    verdict: recommendation.need.needTha === 0 ? t('calculation.limingNotRequired') : undefined,
+    explanation: formatSaturation(recommendation, locale),
+    criteria: [],
+  };
+}
+
+function formatGypsumOutcome({ need, inputs }: GypsumRecommendation, locale: Locale): Outcome {
+  const { t } = locale;
+  const { needTha, indication } = need;
+  const isEstimate = indication === 'notAssessed';
+  const label = isEstimate
+    ? t('report.outcome.estimate', { layer: formatLayer(inputs.sample.depthCm, locale) })
+    : t('report.outcome.subsoilNeed');
+  // An estimate of 0 has no dose to make conditional, and does not rule gypsum out either.
+  const explanationKey = isEstimate && needTha === 0 ? 'zeroEstimate' : indication;
+  return {
+    title: t(`report.outcome.title.${isEstimate ? 'gypsumEstimate' : 'gypsum'}`),
+    need: { label, value: formatNeed(needTha, locale), shares: [] },
+    quantities: [],
+    verdict: indication === 'notIndicated' ? t('calculation.gypsumNotRequired') : undefined,
+    explanation: t(`report.outcome.indication.${explanationKey}`),
+    criteria: need.criteria.map((criterion) => formatCriterion(criterion, locale)),
+  };
+}
+
+export function formatOutcome(recommendation: Recommendation, locale: Locale): Outcome {
+  return recommendation.kind === 'liming'
+    ? formatLimingOutcome(recommendation, locale)
+    : formatGypsumOutcome(recommendation, locale);
+}
