@@ -47,9 +47,9 @@ function listReleasePermissions() {
   const appPermissions = [MAIN_MANIFEST, RELEASE_MANIFEST].flatMap(listPermissions);
   const removedNames = appPermissions.filter(({ isRemoved }) => isRemoved).map(({ name }) => name);
 
-  return [...appPermissions, ...libraryManifests.flatMap(listPermissions)]
-    .map(({ name }) => name)
-    .filter((name) => !removedNames.includes(name));
+  const permissions = [...appPermissions, ...libraryManifests.flatMap(listPermissions)];
+  const names = new Set(permissions.map(({ name }) => name));
+  return [...names].filter((name) => !removedNames.includes(name));
 }
 
 function checkPrivacySettings() {
