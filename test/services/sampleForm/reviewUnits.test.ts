@@ -1,0 +1,97 @@
+import { convertToUnits, relabelUnits } from '../../../src/services/sampleForm/editSampleForm';
+import { parseLayer } from '../../../src/services/sampleForm/entry';
+import { reviewUnits } from '../../../src/services/sampleForm/reviewUnits';
+import { UNIT_PRESETS } from '../../../src/services/soil/units';
+import { getLocale } from '../../../src/utils/i18n/locale';
+import { CMOLC_SAMPLES, LAB_SAMPLES, MMOLC_SAMPLES } from '../../fixtures/labSamples';
+import { typeForm } from '../../fixtures/typeForm';
+
+const locale = getLocale('en');
+const MMOLC = UNIT_PRESETS['mmolc/dm3'];
+
+function getCorrectedLayer(form, layer = 'topsoil') {
+  return parseLayer(reviewUnits(form, locale).correctedForm[layer]);
+}
+
+function getTrueAnalysis({ texts, units }) {
+  return parseLayer(typeForm({ topsoil: texts, units }).topsoil);
+}
+
+test.each(LAB_SAMPLES)('$id, typed in its own units, passes', ({ texts, units }) => {
+  expect(reviewUnits(typeForm({ topsoil: texts, units }), locale).mismatches).toEqual([]);
+});
+
+test.each(LAB_SAMPLES)(
+  '$id, typed into the default fields, is corrected to its true values',
+  (sample) => {
+    expect(getCorrectedLayer(typeForm({ topsoil: sample.texts }))).toEqual(getTrueAnalysis(sample));
+  },
+);
+
+describe.each(MMOLC_SAMPLES)('$id, typed into the cmolc fields', (sample) => {
+  const form = typeForm({ topsoil: sample.texts });
+
+  test('is still corrected after converting to mmolc', () => {
+    expect(getCorrectedLayer(convertToUnits(form, MMOLC))).toEqual(getTrueAnalysis(sample));
+  });
+
+  test('passes after switching to mmolc and keeping the numbers', () => {
+    expect(reviewUnits(relabelUnits(form, MMOLC, locale), locale).mismatches).toEqual([]);
+  });
+
+  test('is stopped in the subsoil too', () => {
+    const { K, Ca, Mg, Al, HAl } = sample.texts;
+
+    const { mismatches } = reviewUnits(typeForm({ subsoil: { K, Ca, Mg, Al, HAl } }), locale);
+
+    expect(mismatches[0]).toMatchObject({ layer: 'subsoil', cause: 'cationsTooHigh' });
+  });
+});
+
+test.each(CMOLC_SAMPLES)(
+  '$id, typed into the mmolc fields, gets its true cations back',
+  (sample) => {
+    const { K, Ca, Mg, Al, HAl } = getTrueAnalysis(sample);
+
+    const corrected = getCorrectedLayer(typeForm({ topsoil: sample.texts, units: MMOLC }));
+
+    expect(corrected).toMatchObject({ K, Ca, Mg, Al, HAl });
+  },
+);
+
+test('a K in mg/dm³ does not hide cmolc typed as mmolc', () => {
+  const form = typeForm({ topsoil: { K: '26', Ca: '1,8', Mg: '0,9', HAl: '7,6' }, units: MMOLC });
+
+  expect(getCorrectedLayer(form)).toEqual({ K: 26, Ca: 1.8, Mg: 0.9, HAl: 7.6 });
+});
+
+test('a K in mmolc that would pass as mg/dm³ is corrected with the other cations', () => {
+  const form = typeForm({ topsoil: { K: '6', Ca: '45', Mg: '12', HAl: '38' } });
+
+  expect(getCorrectedLayer(form).K).toBeCloseTo(234.6);
+});
+
+test('a K that is in mg/dm³ beside cations in mmolc is left alone', () => {
+  const form = typeForm({ topsoil: { K: '86', Ca: '45', Mg: '12', HAl: '38' } });
+
+  expect(getCorrectedLayer(form).K).toBe(86);
+});
+
+test('only the field that was left in cmolc is corrected', () => {
+  const units = { Ca: 'mmolc/dm3', Mg: 'mmolc/dm3' };
+
+  const corrected = getCorrectedLayer(
+    typeForm({ topsoil: { Ca: '21', Mg: '12', HAl: '38' }, units }),
+  );
+
+  expect(corrected).toEqual({ Ca: 2.1, Mg: 1.2, HAl: 3.8 });
+});
+
+test('a subsoil that looks plausible follows the correction of its topsoil', () => {
+  const form = typeForm({
+    topsoil: { Ca: '21', Mg: '12', HAl: '38' },
+    subsoil: { Ca: '4', Mg: '2', HAl: '22' },
+  });
+
+  expect(getCorrectedLayer(form, 'subsoil')).toEqual({ Ca: 0.4, Mg: 0.2, HAl: 2.2 });
+});
