@@ -32,13 +32,10 @@ export const SoilIndexStrip = memo(function SoilIndexStrip({
         return (
           <View key={index} accessible testID={`index-${index}`} style={styles.cell}>
             <Text variant="small" color="textSecondaryOnInverse" maxFontSizeMultiplier={1.4}>
-              {locale.t(`soil.symbol.${index}`)}
+              {`${locale.t(`soil.symbol.${index}`)} ${unit.replace('/dm³', '')}`}
             </Text>
             <Text variant="metric" color="textOnInverse" maxFontSizeMultiplier={1.2}>
               {text}
-              <Text variant="small" color="textSecondaryOnInverse" maxFontSizeMultiplier={1.2}>
-                {` ${unit.replace('/dm³', '')}`}
-              </Text>
             </Text>
           </View>
         );
@@ -49,5 +46,5 @@ export const SoilIndexStrip = memo(function SoilIndexStrip({
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  cell: { flexGrow: 1, minWidth: 56 },
+  cell: { flexGrow: 1, minWidth: 48 },
 });

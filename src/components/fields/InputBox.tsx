@@ -71,7 +71,11 @@ export function InputBox({
         underlineColorAndroid="transparent"
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, isNumeric && styles.numericInput, { textAlign }]}
+        style={[
+          styles.input,
+          isNumeric && styles.numericInput,
+          textAlign === 'right' && styles.rightAligned,
+        ]}
         {...inputProps}
       />
       {unit !== undefined && (
@@ -99,6 +103,7 @@ const useStyles = createStyles((colors) => ({
     outlineWidth: 0,
   },
   numericInput: { fontFamily: FONTS.semiBold, fontVariant: ['tabular-nums'] },
+  rightAligned: { textAlign: 'right', paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
   readOnly: { backgroundColor: colors.surfaceMuted },
   leading: { paddingLeft: SPACING.md },
   unit: { paddingRight: SPACING.md },

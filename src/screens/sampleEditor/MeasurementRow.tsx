@@ -11,13 +11,18 @@ import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 import type { Rating } from '../../services/fertility/rating';
 import { convertToUnits, setEntryText } from '../../services/sampleForm/editSampleForm';
-import type { SoilField } from '../../services/soil/analysis';
-import { getUnitLabel, getValidUnits, type Unit } from '../../services/soil/units';
+import type { SoilAttribute, SoilField } from '../../services/soil/analysis';
+import type { Unit } from '../../services/soil/units';
+import { getUnitOptions } from '../../services/text/getUnitOptions';
 import { useLocale } from '../../utils/i18n/useLocale';
 import type { UpdateForm } from './useEditorSession';
 
 /** Unseen text that gives every label the same width, which grows with the phone's text size. */
-const LABEL_SIZER = '0'.repeat(16);
+const LABEL_SIZER = '0'.repeat(15);
+
+function hasShortName(attribute: SoilAttribute) {
+  return attribute === 'HAl' || attribute === 'organicMatter' || attribute === 'remainingP';
+}
 
 interface MeasurementRowProps {
   field: SoilField;
@@ -45,10 +50,8 @@ export const MeasurementRow = memo(function MeasurementRow({
   const { layer, attribute } = field;
   const symbol = t(`soil.symbol.${attribute}`);
   const name = t(`soil.name.${attribute}`);
-  const shortName =
-    attribute === 'HAl' || attribute === 'remainingP' ? t(`editor.shortName.${attribute}`) : name;
+  const shortName = hasShortName(attribute) ? t(`editor.shortName.${attribute}`) : name;
   const label = layer === 'subsoil' ? t('editor.subsoilField', { name }) : name;
-  const validUnits = attribute === 'pH' ? [] : getValidUnits(attribute);
 
   return (
     <View style={styles.field}>
@@ -75,10 +78,11 @@ export const MeasurementRow = memo(function MeasurementRow({
             isInvalid={settledError !== undefined}
             onChangeText={(nextText) => updateForm((form) => setEntryText(form, field, nextText))}
             trailing={
+              attribute !== 'pH' &&
               unit && (
                 <UnitSelector
                   label={t('common.unitOf', { name: label })}
-                  options={validUnits.map((value) => ({ value, label: getUnitLabel(value) }))}
+                  options={getUnitOptions(attribute)}
                   value={unit}
                   onChange={(nextUnit) =>
                     updateForm((form) => convertToUnits(form, { [attribute]: nextUnit }))
@@ -105,6 +109,6 @@ const styles = StyleSheet.create({
   },
   label: { maxWidth: '100%', alignItems: 'flex-start' },
   labelSizer: { height: 0, opacity: 0, overflow: 'hidden' },
-  input: { flexGrow: 1, flexBasis: 176 },
-  unitSelector: { minWidth: 104 },
+  input: { flexGrow: 1, flexBasis: 156 },
+  unitSelector: { minWidth: 102 },
 });

@@ -38,7 +38,10 @@ export function MismatchDialog({ form, review, onCorrect, onKeep, onCancel }: Mi
       cancelLabel={t('editor.mismatch.review')}
       onCancel={onCancel}
     >
-      <Notice tone="warning" message={causes.join('\n')} />
+      <Notice
+        tone="warning"
+        message={causes.map((cause) => (causes.length > 1 ? `• ${cause}` : cause)).join('\n')}
+      />
       {hasCorrection && (
         <ComparisonTable
           fields={review.correctedFields}

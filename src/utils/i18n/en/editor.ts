@@ -19,7 +19,7 @@ export const editor = {
     cations: 'Exchangeable cations and acidity',
     organicMatterAndTexture: 'Organic matter and texture',
   },
-  shortName: { HAl: 'Acidity', remainingP: 'Remaining' },
+  shortName: { HAl: 'Acidity', organicMatter: 'Org. matter', remainingP: 'Remaining' },
   pHMethod: 'pH method',
   pExtractor: 'P extractor',
   subsoilHint: 'Optional. Tells if gypsum is needed.',

@@ -22,7 +22,7 @@ export const editor: Translation<typeof en> = {
     cations: 'Cátions trocáveis e acidez',
     organicMatterAndTexture: 'Matéria orgânica e textura',
   },
-  shortName: { HAl: 'Acidez', remainingP: 'Remanesc.' },
+  shortName: { HAl: 'Acidez', organicMatter: 'Mat. orgânica', remainingP: 'Remanesc.' },
   pHMethod: 'Método do pH',
   pExtractor: 'Extrator de P',
   subsoilHint: 'Opcional. Indica se precisa de gesso.',
