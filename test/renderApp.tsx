@@ -6,9 +6,16 @@ import { createFakeServices } from './fakes/createFakeServices';
 
 export const user = userEvent.setup();
 
-/** Starts the whole app on fake services that hold `samples`, and waits until it has loaded. */
-export async function renderApp({ services = createFakeServices(), samples = [] } = {}) {
+/** Starts the whole app on fake services that hold the given records, and waits until it has loaded. */
+export async function renderApp({
+  services = createFakeServices(),
+  samples = [],
+  recommendations = [],
+  reports = [],
+} = {}) {
   for (const sample of samples) await services.repository.saveSample(sample);
+  for (const entry of recommendations) await services.repository.insertRecommendation(entry);
+  for (const report of reports) await services.repository.insertReport(report);
   services.hideSplashScreen.mockClear();
   render(<App services={services} />);
   await waitFor(() => expect(services.hideSplashScreen).toHaveBeenCalled());
