@@ -33,6 +33,8 @@ export function ClassScale({ scale, limits, currentIndex }: ClassScaleProps) {
         const isCurrent = classIndex === currentIndex;
         const { bar, text } = colors.ratings[CLASS_TABLES.ratings[scale][classIndex]];
         const height = currentIndex === undefined || isCurrent ? SWATCH_HEIGHT : SWATCH_HEIGHT / 2;
+        const variant = isCurrent ? 'smallStrong' : 'small';
+        const emphasis = isCurrent && { color: text };
         // With one word a line, a column is as wide as its longest word and never breaks it.
         const nameLines = formatClassName(scale, classIndex, locale).replaceAll(' ', '\n');
         return (
@@ -49,15 +51,11 @@ export function ClassScale({ scale, limits, currentIndex }: ClassScaleProps) {
               </Svg>
             </View>
             {limits && (
-              <Text variant="smallStrong" style={isCurrent && { color: text }}>
+              <Text variant={variant} style={emphasis}>
                 {limits[classIndex]}
               </Text>
             )}
-            <Text
-              variant={isCurrent ? 'smallStrong' : 'small'}
-              color="textSecondary"
-              style={isCurrent && { color: text }}
-            >
+            <Text variant={variant} color="textSecondary" style={emphasis}>
               {nameLines}
             </Text>
           </View>
@@ -68,7 +66,13 @@ export function ClassScale({ scale, limits, currentIndex }: ClassScaleProps) {
 }
 
 const styles = StyleSheet.create({
-  scale: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 3, rowGap: SPACING.sm },
-  column: { flexGrow: 1, minWidth: '18%' },
+  scale: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 3,
+    rowGap: SPACING.sm,
+  },
+  column: { minWidth: '18.8%' },
   swatch: { height: SWATCH_HEIGHT, marginBottom: SPACING.xs },
 });

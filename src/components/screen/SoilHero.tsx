@@ -10,6 +10,7 @@ export function SoilHero({ children }: { children: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.hero}>
+      <View style={styles.overscrollCover} />
       <View style={styles.content}>{children}</View>
       <SoilBands height={32} endsInPage />
       <View style={styles.seamCover} />
@@ -24,6 +25,14 @@ const useStyles = createStyles((colors) => ({
     gap: SPACING.xs,
     paddingHorizontal: PAGE_MARGIN + SPACING.xs,
     paddingBottom: SPACING.md,
+  },
+  // Pulling a scroll view down on iOS would open a gap between the hero and the header.
+  overscrollCover: {
+    position: 'absolute',
+    bottom: '100%',
+    width: '100%',
+    height: 1000,
+    backgroundColor: colors.surfaceInverse,
   },
   // At a fractional pixel height the dark surface would show as a line under the bands.
   seamCover: {

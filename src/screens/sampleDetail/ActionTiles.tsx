@@ -34,7 +34,9 @@ function Tile({ icon, title, caption, onPress }: TileProps) {
       <Touchable role="button" onPress={() => onPress()} style={styles.tileContent}>
         <IconTile icon={icon} />
         <View>
-          <Text variant="subheading">{title}</Text>
+          <Text variant="subheading" style={styles.title}>
+            {title}
+          </Text>
           <Text variant="small" color="textSecondary">
             {caption}
           </Text>
@@ -83,5 +85,7 @@ export function ActionTiles({ sample }: { sample: Sample }) {
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: { flexGrow: 1, minWidth: '31%' },
+  // At this size the three Portuguese titles fit side by side on a 360-point screen.
+  title: { fontSize: 16 },
   tileContent: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md, paddingRight: SPACING.xs },
 });

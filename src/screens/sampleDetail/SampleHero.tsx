@@ -11,12 +11,14 @@ import { calculateSoilIndices } from '../../services/soil/calculateSoilIndices';
 import { formatLayer } from '../../services/text/formatAmounts';
 import { useLocale } from '../../utils/i18n/useLocale';
 
+const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
+
 export function SampleHero({ sample }: { sample: Sample }) {
   const locale = useLocale();
   const labels = [
     sample.customerName,
-    locale.formatDate(sample.sampledAt),
-    formatLayer(sample.depthCm, locale),
+    preventLineBreaks(locale.formatDate(sample.sampledAt)),
+    preventLineBreaks(formatLayer(sample.depthCm, locale)),
   ];
   return (
     <SoilHero>

@@ -6,9 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
+import { STANDARD_LAYER_DEPTH_CM } from '../../services/calculation/standardLayer';
 import { findCrop, getCropName } from '../../services/crops/crops';
 import { REFERENCE_V_PCT, type LimingStatus } from '../../services/records/getLimingStatus';
-import { formatNeed } from '../../services/text/formatAmounts';
+import { formatLayer, formatNeed } from '../../services/text/formatAmounts';
 import { joinValueAndUnit } from '../../services/text/formatSoilValue';
 import { formatSymbols } from '../../services/text/formatSymbols';
 import type { Locale } from '../../utils/i18n/locale';
@@ -20,9 +21,13 @@ function formatBasis(status: LimingStatus, locale: Locale): { figure?: string; n
     case 'recommendation': {
       const { need, inputs } = status.recommendation;
       const crop = findCrop(inputs.cropId);
+      const notes = [
+        need.layerDepthCm !== STANDARD_LAYER_DEPTH_CM && formatLayer(need.layerDepthCm, locale),
+        crop && getCropName(crop, locale.language),
+      ];
       return {
         figure: joinValueAndUnit(formatNeed(need.needTha, locale)),
-        note: crop && getCropName(crop, locale.language),
+        note: notes.filter(Boolean).join(' · ') || undefined,
       };
     }
     case 'baseSaturation':

@@ -35,21 +35,15 @@ export function SampleCard({ sample, onOpen, onDelete }: SampleCardProps) {
         <View style={styles.overview}>
           <View style={styles.labels}>
             <Text variant="heading">{sample.code}</Text>
-            <View style={styles.origin}>
-              {sample.customerName !== '' && (
-                <Text
-                  variant="caption"
-                  color="textSecondary"
-                  numberOfLines={2}
-                  style={styles.customer}
-                >
-                  {sample.customerName}
-                </Text>
-              )}
-              <Text variant="caption" color="textSecondary">
-                {formatDate(sample.sampledAt)}
+
+            {sample.customerName !== '' && (
+              <Text variant="caption" color="textSecondary" numberOfLines={2}>
+                {sample.customerName}
               </Text>
-            </View>
+            )}
+            <Text variant="caption" color="textSecondary">
+              {formatDate(sample.sampledAt)}
+            </Text>
           </View>
           <FertigramMiniature analysis={sample.analysis} />
         </View>
@@ -62,7 +56,5 @@ export function SampleCard({ sample, onOpen, onDelete }: SampleCardProps) {
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, padding: SPACING.lg },
   overview: { flexDirection: 'row', gap: SPACING.md },
-  labels: { flex: 1, gap: 2 },
-  origin: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
-  customer: { flexShrink: 1 },
+  labels: { flex: 1 },
 });

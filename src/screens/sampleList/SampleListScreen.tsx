@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { TabHeader } from '../../components/screen/TabHeader';
-import { Text } from '../../components/Text';
 import { COLUMN_STYLE, PAGE_CONTENT_STYLE, PAGE_MARGIN } from '../../components/theme/metrics';
 import { MAX_SAMPLE_COUNT, type Sample } from '../../services/records/sample';
 import { useSamples } from '../../store/hooks';
@@ -40,9 +40,7 @@ export function SampleListScreen({ navigation }: ScreenProps<'SampleList'>) {
       footer={
         isBankFull && (
           <>
-            <Text variant="caption" color="textSecondary" style={styles.bankFullMessage}>
-              {t('samples.bankFull', { max: MAX_SAMPLE_COUNT })}
-            </Text>
+            <Notice tone="info" message={t('samples.bankFull', { max: MAX_SAMPLE_COUNT })} />
             <Button {...addButtonProps} isDisabled />
           </>
         )
@@ -84,7 +82,6 @@ export function SampleListScreen({ navigation }: ScreenProps<'SampleList'>) {
 }
 
 const styles = StyleSheet.create({
-  bankFullMessage: { textAlign: 'center' },
   floatingBar: {
     ...COLUMN_STYLE,
     position: 'absolute',

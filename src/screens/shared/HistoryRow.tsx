@@ -16,7 +16,7 @@ import type { HistoryEntry } from '../../services/platform/repository';
 import { isBasedOnEarlierValues } from '../../services/records/getAnalysisFingerprint';
 import type { Recommendation } from '../../services/records/recommendation';
 import type { Sample } from '../../services/records/sample';
-import { formatNeed } from '../../services/text/formatAmounts';
+import { formatLayer, formatNeed } from '../../services/text/formatAmounts';
 import { formatMethodName } from '../../services/text/formatMethod';
 import type { Locale } from '../../utils/i18n/locale';
 import { useLocale } from '../../utils/i18n/useLocale';
@@ -31,6 +31,13 @@ function formatTitle({ kind, inputs }: Recommendation, { t, language }: Locale):
   const product = t(`samples.history.${kind}`);
   const crop = kind === 'liming' ? findCrop(inputs.cropId) : undefined;
   return crop ? `${product} · ${getCropName(crop, language)}` : product;
+}
+
+function formatSubtitle({ kind, inputs, need }: Recommendation, locale: Locale): string {
+  const methodName = formatMethodName(inputs.request.methodId, locale);
+  return kind === 'liming'
+    ? `${methodName} · ${formatLayer(need.layerDepthCm, locale)}`
+    : methodName;
 }
 
 function NeedChip({ recommendation: { kind, need } }: { recommendation: Recommendation }) {
@@ -69,7 +76,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, sample }: HistoryRow
           </Text>
         </View>
         <Text variant="caption" color="textSecondary">
-          {formatMethodName(recommendation.inputs.request.methodId, locale)}
+          {formatSubtitle(recommendation, locale)}
         </Text>
         <View style={styles.notes}>
           <Text variant="caption" color="textSecondary">
@@ -105,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
-  title: { flexGrow: 1, flexBasis: '55%' },
+  title: { flexGrow: 1, flexShrink: 1 },
   notes: {
     flexDirection: 'row',
     flexWrap: 'wrap',

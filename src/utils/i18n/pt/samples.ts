@@ -6,7 +6,7 @@ export const samples: Translation<typeof en> = {
   empty: {
     title: 'Nenhuma amostra ainda',
     message: 'Digite uma análise de solo para ver o fertigrama e calcular calcário e gesso.',
-    privacy: 'Funciona sem internet. Seus dados ficam neste celular.',
+    privacy: 'Funciona offline. Os dados ficam no celular.',
   },
   bankFull: 'Banco de amostras cheio ({{max}}). Exclua uma para adicionar outra.',
   badge: {
