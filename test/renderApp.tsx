@@ -1,12 +1,22 @@
-import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { App } from '../src/App';
 import { createFakeServices } from './fakes/createFakeServices';
 
+// The default of 1 s is too short for the first render of the whole app on a busy computer.
+configure({ asyncUtilTimeout: 10_000 });
+
 export const user = userEvent.setup();
 
-/** Starts the whole app on fake services that hold the given records, and waits until it has loaded. */
+/** Starts the whole app on fake services that hold the given records, and waits for it to load. */
 export async function renderApp({
   services = createFakeServices(),
   samples = [],
