@@ -4,8 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useFieldFocus } from '../../components/fields/useFieldFocus';
-import { Notice } from '../../components/Notice';
+import { ResultCard } from '../../components/ResultCard';
 import { Screen } from '../../components/screen/Screen';
+import { Text } from '../../components/Text';
 import { LIMING_FIELDS } from '../../services/liming/limingForm';
 import { TARGET_FIELDS } from '../../services/liming/limingRequest';
 import type { Calculation } from '../../services/records/recommendation';
@@ -22,13 +23,16 @@ function LimingTarget() {
   const { fieldProps } = useFieldFocus(LIMING_FIELDS);
   return (
     <FieldFocusContext value={fieldProps}>
+      <ResultCard hasBands>
+        <Text variant="title" color="textOnInverse" role="heading">
+          {t('calculator.noSample.title')}
+        </Text>
+        <Text variant="caption" color="textSecondaryOnInverse">
+          {t('calculator.noSample.liming')}
+        </Text>
+      </ResultCard>
       <TargetFields form={form} />
       <CationTargetFields fields={TARGET_FIELDS} />
-      <Notice
-        tone="info"
-        title={t('calculator.noSample.title')}
-        message={t('calculator.noSample.liming')}
-      />
     </FieldFocusContext>
   );
 }

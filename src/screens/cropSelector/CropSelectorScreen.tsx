@@ -16,6 +16,8 @@ export function CropSelectorScreen({ navigation }: ScreenProps<'CropSelector'>) 
   const { setCrop } = useLimingFormActions();
 
   function applyTarget(cropId: string | undefined): void {
+    // The second tap of a double tap would also close the Liming screen.
+    if (!navigation.isFocused()) return;
     setCrop(cropId);
     navigation.goBack();
   }

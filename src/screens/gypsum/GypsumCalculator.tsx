@@ -1,4 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
+import Clock from 'lucide-react-native/icons/clock';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 
@@ -13,11 +13,11 @@ import { formatLayer } from '../../services/text/formatAmounts';
 import { usePreferenceActions, usePreferences } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { CalculatorFooter } from '../shared/calculation/CalculatorFooter';
+import { CriteriaSection } from '../shared/calculation/CriteriaSection';
 import type { CalculatorLayout } from '../shared/calculation/layout';
 import { MethodList } from '../shared/calculation/MethodList';
 import { MethodReference } from '../shared/calculation/MethodReference';
 import { useSaveRecommendation } from '../shared/useSaveRecommendation';
-import { CriteriaSection } from './CriteriaSection';
 import { CropCycleControl } from './CropCycleControl';
 import { EstimateNotice } from './EstimateNotice';
 import { GypsumResultCard } from './GypsumResultCard';
@@ -85,7 +85,7 @@ export function GypsumCalculator({
           isDisabled
           icon={Scale}
           title={t('gypsum.quantityComingSoon')}
-          trailing={<Icon icon={Lock} size={18} color="textSecondary" />}
+          trailing={<Icon icon={Clock} size={18} color="textSecondary" />}
         />
       </Card>
       {isConfirming && (

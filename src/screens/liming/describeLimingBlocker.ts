@@ -1,4 +1,4 @@
-import { TARGET_FIELDS, type LimingMethodId } from '../../services/liming/limingRequest';
+import type { LimingMethodId } from '../../services/liming/limingRequest';
 import type {
   LimingNeed,
   LimingResult,
@@ -51,12 +51,9 @@ function describeMissingParameters(
   if (methodId === 'caMgBalance') {
     return { title, message: t('liming.completeBalance'), setupLabel: t('liming.setUp') };
   }
-  const isFilledByCrop = fields.every((field) => TARGET_FIELDS.some((target) => target === field));
-  return {
-    title,
-    message: t(isFilledByCrop ? 'liming.completeTargets' : 'liming.completeFields', { inputs }),
-    setupLabel: fields.length === 1 ? title : t('liming.setUp'),
-  };
+  return fields.includes('prnt')
+    ? { title, message: t('liming.completeFields', { inputs }), setupLabel: t('liming.noPrnt') }
+    : { title, message: t('liming.completeTargets', { inputs }), setupLabel: t('liming.noTarget') };
 }
 
 export function describeLimingBlocker(

@@ -21,6 +21,7 @@ export function MethodReference({ methodId, steps }: MethodReferenceProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
+      {steps && <StepList steps={steps} />}
       <Card isFlush>
         <ListRow
           icon={Info}
@@ -29,7 +30,6 @@ export function MethodReference({ methodId, steps }: MethodReferenceProps) {
           onPress={() => setIsSheetOpen(true)}
         />
       </Card>
-      {steps && <StepList steps={steps} />}
       {isSheetOpen && <MethodSheet methodId={methodId} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

@@ -49,11 +49,14 @@ export const CropList = memo(function CropList({ query, header, onSelect }: Crop
       contentContainerStyle={styles.content}
       ListHeaderComponent={query === '' ? header : undefined}
       ListEmptyComponent={
-        <EmptyState
-          icon={SearchX}
-          title={locale.t('crops.noResults.title')}
-          message={locale.t('crops.noResults.message', { query })}
-        />
+        // The wrapper keeps the message at the top, where the keyboard does not cover it.
+        <View>
+          <EmptyState
+            icon={SearchX}
+            title={locale.t('crops.noResults.title')}
+            message={locale.t('crops.noResults.message', { query })}
+          />
+        </View>
       }
       renderSectionHeader={({ section }) => (
         <View style={styles.sectionHeader}>

@@ -16,7 +16,7 @@ export const liming: Translation<typeof en> = {
     mgTargetPct: 'Meta de Mg',
   },
   limestoneField: { caoPct: 'CaO, %', mgoPct: 'MgO, %', prnt: 'PRNT, %' },
-  balanceHint: 'As metas usuais são 50–70% da CTC para Ca e 10–20% para Mg.',
+  balanceHint: 'O usual é Ca em 50–70% da CTC e Mg em 10–20%.',
   depth: {
     label: 'Profundidade de aplicação',
     surface: 'Superfície',
@@ -24,6 +24,8 @@ export const liming: Translation<typeof en> = {
   },
   editedTargets: 'Editado por você. Na tabela de culturas, {{values}}.',
   restoreTargets: 'Restaurar',
+  noTarget: 'Sem meta',
+  noPrnt: 'Sem PRNT',
   setUp: 'Definir',
   needsInputs: 'Requer {{inputs}}',
   completeTargets: 'Escolha a cultura ou informe {{inputs}} para continuar.',

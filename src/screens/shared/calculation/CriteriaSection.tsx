@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
-import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
-import { SPACING } from '../../components/theme/metrics';
-import type { AssessedCriterion } from '../../services/gypsum/criterion';
-import { formatCriterion, type FormattedCriterion } from '../../services/text/formatCriterion';
-import { useLocale } from '../../utils/i18n/useLocale';
+import { Card } from '../../../components/Card';
+import { Chip } from '../../../components/Chip';
+import { Section } from '../../../components/Section';
+import { Text } from '../../../components/Text';
+import { SPACING } from '../../../components/theme/metrics';
+import type { AssessedCriterion } from '../../../services/gypsum/criterion';
+import { formatCriterion, type FormattedCriterion } from '../../../services/text/formatCriterion';
+import { useLocale } from '../../../utils/i18n/useLocale';
 
 function CriterionRow({ condition, measuredValue, verdict, isMet }: FormattedCriterion) {
   const { t } = useLocale();

@@ -1,0 +1,93 @@
+import { ACID_ANALYSIS, buildSample } from '../test/fixtures/samples';
+import { openCalculator } from './support/calculators';
+import { expect, test } from './support/test';
+
+test('acceptance 4: base saturation gives 2.40 t/ha, and 3.00 t/ha at PRNT 80', async ({
+  page,
+  app,
+}) => {
+  // T is 8 and V is 40 %.
+  const sample = buildSample({ analysis: { Ca: 2.2, Mg: 0.9, K: 39.1, HAl: 4.8 } });
+  await app.open({ samples: [sample] });
+  await openCalculator(page, sample, 'Liming');
+
+  await page.getByRole('button', { name: 'Crop:' }).click();
+  await page.getByLabel('Search crops').fill('banana');
+  await page.getByRole('button', { name: /^Banana/ }).click();
+  await page.getByRole('radio', { name: /^Base saturation/ }).click();
+
+  const result = page.getByTestId('liming-result');
+  await expect(page.getByRole('textbox', { name: 'Target V2' })).toHaveValue('70');
+  await expect(page.getByRole('textbox', { name: 'PRNT' })).toHaveValue('100');
+  await expect(result).toContainText('2.40t/ha');
+
+  await page.getByRole('textbox', { name: 'PRNT' }).fill('80');
+
+  await expect(result).toContainText('3.00t/ha');
+});
+
+test('acceptance 5: a soil above its target needs 0 t/ha', async ({ page, app }) => {
+  // V is 75 %.
+  const sample = buildSample({ analysis: { Ca: 4.4, Mg: 1.5, K: 39.1, HAl: 2 } });
+  await app.open({ samples: [sample] });
+  await openCalculator(page, sample, 'Liming');
+
+  await page.getByRole('textbox', { name: 'Target V2' }).fill('60');
+
+  const result = page.getByTestId('liming-result');
+  await expect(result.getByText('0', { exact: true })).toBeVisible();
+  await expect(result.getByText('t/ha')).toBeVisible();
+  await expect(result.getByText('Liming not required')).toBeVisible();
+});
+
+test('acceptance 8: a sample without Al blocks the 1999 method', async ({ page, app }) => {
+  const sample = buildSample({ analysis: { ...ACID_ANALYSIS, Al: undefined } });
+  await app.open({ samples: [sample] });
+  await openCalculator(page, sample, 'Liming');
+
+  await page.getByRole('radio', { name: /^Al and Ca\+Mg, 1999/ }).click();
+
+  await expect(page.getByRole('radio', { checked: true })).toContainText('Missing Al');
+  await expect(page.getByRole('button', { name: 'Calculate quantity' })).toBeDisabled();
+
+  await page.getByRole('button', { name: 'Add Al' }).click();
+
+  await expect(page.getByRole('textbox', { name: 'Aluminium', exact: true })).toBeFocused();
+});
+
+test('acceptance 10: "Use as target" fills V2 with the required V of the crop', async ({
+  page,
+  app,
+}) => {
+  await app.open({ samples: [buildSample()] });
+  await page.getByRole('tab', { name: 'Tables' }).click();
+
+  await page.getByLabel('Search crops').fill('cafe');
+  await page.getByRole('button', { name: /^Coffee/ }).click();
+  await page.getByRole('button', { name: 'Use as target' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Liming', exact: true })).toBeChecked();
+  await expect(page.getByRole('textbox', { name: 'Target V2' })).toHaveValue('60');
+});
+
+test('acceptance 11: each gypsum method gives a need, and quantity is coming soon', async ({
+  page,
+  app,
+}) => {
+  const analysis = { ...ACID_ANALYSIS, Ca: 0.9, clayPct: 40 };
+  const sample = buildSample({ analysis });
+  await app.open({ samples: [sample] });
+  await openCalculator(page, sample, 'Gypsum');
+
+  const expectedNeeds = {
+    'Alvarez, 1999': '0.89',
+    'Sousa and Lobato, 2004': '2.00',
+    'Vitti, 2008': '5.73',
+    'Caires and Guimarães, 2018': '3.71',
+  };
+  for (const [name, expectedNeed] of Object.entries(expectedNeeds)) {
+    await page.getByRole('radio', { name }).click();
+    await expect(page.getByTestId('gypsum-result')).toContainText(`${name}${expectedNeed}t/ha`);
+  }
+  await expect(page.getByRole('button', { name: 'Quantity — coming soon' })).toBeDisabled();
+});

@@ -1,0 +1,32 @@
+import { DEFAULT_LIMING_FORM } from '../../src/services/liming/limingForm';
+import { expect } from '../support/test';
+import { defineScene, type SceneContext } from './support/defineScene';
+
+async function openCropTable({ page, app, t }: SceneContext) {
+  await app.open();
+  await page.getByRole('tab', { name: t('common.tabs.tables') }).click();
+}
+
+async function searchCrops(context: SceneContext, query: string) {
+  const { page, t } = context;
+  await openCropTable(context);
+  await page.getByLabel(t('crops.search.label')).fill(query);
+  await expect(page.getByText(t('crops.group.cereals'))).toBeHidden();
+}
+
+defineScene('crops-table', openCropTable);
+
+defineScene('crops-search', (context) => searchCrops(context, 'braquiaria'));
+
+defineScene('crops-no-results', (context) => searchCrops(context, 'kiwizeiro'));
+
+defineScene('crops-sheet', async (context) => {
+  await openCropTable(context);
+  await context.page.getByRole('button', { name: /^(Maize|Milho) Ca/ }).click();
+});
+
+defineScene('crops-selector', async ({ page, app, t }) => {
+  await app.open({ preferences: { limingForm: { ...DEFAULT_LIMING_FORM, cropId: 'maize' } } });
+  await page.getByRole('tab', { name: t('common.tabs.calculate') }).click();
+  await page.getByRole('button', { name: `${t('liming.crop')}:` }).click();
+});
