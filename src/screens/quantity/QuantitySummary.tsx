@@ -43,11 +43,11 @@ export function QuantitySummary({ mode, quantity }: QuantitySummaryProps) {
         />
       </View>
       <View testID="quantity-total" style={styles.total}>
-        <Text variant="caption" color="textSecondaryOnInverse" style={styles.alignedRight}>
+        <Text variant="caption" color="textSecondaryOnInverse">
           {t('quantity.total')}
         </Text>
         {quantity.totalProductKg === undefined ? (
-          <Text variant="captionStrong" color="accent" style={styles.alignedRight}>
+          <Text variant="captionStrong" color="accent" style={styles.countPrompt}>
             {t(`quantity.countPrompt.${mode}`)}
           </Text>
         ) : (
@@ -64,8 +64,8 @@ export function QuantitySummary({ mode, quantity }: QuantitySummaryProps) {
 
 const styles = StyleSheet.create({
   prompt: { paddingVertical: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  dose: { flexShrink: 1, maxWidth: '62%' },
-  total: { flex: 1, alignItems: 'flex-end' },
-  alignedRight: { textAlign: 'right' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  dose: { flexShrink: 1 },
+  total: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  countPrompt: { maxWidth: 124, textAlign: 'right' },
 });

@@ -13,6 +13,10 @@ const BAND_STARTS = Array.from(
   (_, index) => CANVAS.left + (index - 1) * BAND_SPACING,
 );
 const GROUND_DEPTH = SURFACE_Y - HORIZON_Y;
+const SEEDLING_PATH =
+  'c0 -4 -1 -6 -2 -7c-6 0 -8 -4 -8 -8c6 0 9 3 10 7c0 -7 4 -11 11 -11c0 7 -3 11 -9 12c-1 2 -1 4 -1 7Z';
+/** How far behind the cut face each seedling of a band stands. */
+const SEEDLING_OFFSETS = [33, 12];
 const DEPTH_LINE_X = 6;
 const PLACEHOLDER_DEPTH_CM = 20;
 
@@ -24,12 +28,23 @@ export function AreaFigure({ values }: FigureProps) {
   const bandWidth = (BAND_SPACING * coveragePct) / 100;
   const drawBands = (farSide: string) =>
     BAND_STARTS.map((x) => `M${x} ${SURFACE_Y}h${bandWidth}${farSide}h${-bandWidth}Z`).join('');
+  const seedlings = BAND_STARTS.flatMap((x) =>
+    SEEDLING_OFFSETS.map(
+      (offset) => `M${x + bandWidth / 2 + offset} ${SURFACE_Y - offset}${SEEDLING_PATH}`,
+    ),
+  );
 
   return (
     <G>
       <Path d={drawBands(`l${GROUND_DEPTH} ${-GROUND_DEPTH}`)} fill={colors.limestoneShade} />
       <Path d={drawBands(`v${depth}`)} fill={LIMED_SOIL_FILL} />
-      <SizeLabel field="coveragePct" values={values} x={-40} y={HORIZON_Y + GROUND_DEPTH / 2} />
+      <Path d={seedlings.join('')} fill={colors.ratings.good.bar} />
+      <SizeLabel
+        field="coveragePct"
+        values={values}
+        x={bandWidth / 2 - BAND_SPACING}
+        y={SURFACE_Y}
+      />
       <DimensionLine x={DEPTH_LINE_X} y={SURFACE_Y} length={depth} direction="down" />
       <SizeLabel
         field="depthCm"

@@ -30,7 +30,7 @@ export const quantity = {
     plantCount: 'Number of plants',
     furrowLengthM: 'Total furrow length',
   },
-  fixedDepth: 'Set by the liming method.',
+  fixedDepth: 'Set by the method.',
   suggestCm: 'Is this in cm?',
   readAsCm: 'These sizes are in cm',
   diagram: 'Diagram: {{description}}',

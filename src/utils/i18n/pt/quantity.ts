@@ -33,7 +33,7 @@ export const quantity: Translation<typeof en> = {
     plantCount: 'Número de plantas',
     furrowLengthM: 'Comprimento total de sulco',
   },
-  fixedDepth: 'Definida pelo método de calagem.',
+  fixedDepth: 'Definida pelo método.',
   suggestCm: 'Está em cm?',
   readAsCm: 'As medidas estão em cm',
   diagram: 'Esquema: {{description}}',
