@@ -84,7 +84,7 @@ export function ActionTiles({ sample }: { sample: Sample }) {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '31%' },
+  tile: { flexGrow: 1, minWidth: '30%' },
   // At this size the three Portuguese titles fit side by side on a 360-point screen.
   title: { fontSize: 16 },
   tileContent: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md, paddingRight: SPACING.xs },

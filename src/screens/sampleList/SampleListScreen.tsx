@@ -40,7 +40,7 @@ export function SampleListScreen({ navigation }: ScreenProps<'SampleList'>) {
       footer={
         isBankFull && (
           <>
-            <Notice tone="info" message={t('samples.bankFull', { max: MAX_SAMPLE_COUNT })} />
+            <Notice tone="warning" message={t('samples.bankFull', { max: MAX_SAMPLE_COUNT })} />
             <Button {...addButtonProps} isDisabled />
           </>
         )

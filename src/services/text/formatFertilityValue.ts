@@ -9,6 +9,7 @@ import {
   CONVERTED_DIGIT_COUNT,
   formatMeasurement,
   formatSoilIndex,
+  roundMeasurement,
   type FormattedValue,
 } from './formatSoilValue';
 
@@ -30,14 +31,15 @@ function roundWithinClass(
   unitPrefs: UnitPrefs,
   digitCount = CONVERTED_DIGIT_COUNT,
 ): { value: number; limits: ClassTable['limits']; hasExtraDigits: boolean } {
-  const roundValue = (value: number) =>
-    roundToSignificantDigits(convertForDisplay(attribute, value, unitPrefs), digitCount);
+  const roundLimit = (limit: number) =>
+    roundToSignificantDigits(convertForDisplay(attribute, limit, unitPrefs), digitCount);
   const [first, second, third, fourth] = classified.table.limits;
   const table: ClassTable = {
     ...classified.table,
-    limits: [roundValue(first), roundValue(second), roundValue(third), roundValue(fourth)],
+    limits: [roundLimit(first), roundLimit(second), roundLimit(third), roundLimit(fourth)],
   };
-  const value = roundValue(classified.value);
+  const roundValue = isDerivedAttribute(attribute) ? roundToSignificantDigits : roundMeasurement;
+  const value = roundValue(convertForDisplay(attribute, classified.value, unitPrefs), digitCount);
   return findClassIndex(value, table) === classified.classIndex || digitCount === MAX_DIGIT_COUNT
     ? { value, limits: table.limits, hasExtraDigits: digitCount > CONVERTED_DIGIT_COUNT }
     : roundWithinClass(attribute, classified, unitPrefs, digitCount + 1);

@@ -15,6 +15,12 @@ export const CONVERTED_DIGIT_COUNT = 3;
 /** No lab prints more significant digits, so a longer value is the result of a conversion. */
 const MAX_PRINTED_DIGIT_COUNT = 6;
 
+/** Keeps a value that a lab can have printed, and rounds the result of a conversion. */
+export function roundMeasurement(value: number, digitCount = CONVERTED_DIGIT_COUNT): number {
+  const isAsPrinted = value === roundToSignificantDigits(value, MAX_PRINTED_DIGIT_COUNT);
+  return isAsPrinted ? value : roundToSignificantDigits(value, digitCount);
+}
+
 /** Formats a canonical `value` in the sample's unit, as the lab printed it. */
 export function formatMeasurement(
   attribute: SoilAttribute,
@@ -26,12 +32,9 @@ export function formatMeasurement(
   const toUnit = unitPrefs[attribute];
   const fromUnit = CANONICAL_UNITS[attribute];
   const displayValue = removeFloatNoise(convertUnit({ attribute, value, fromUnit, toUnit }));
-  const isAsPrinted =
-    displayValue === roundToSignificantDigits(displayValue, MAX_PRINTED_DIGIT_COUNT);
+
   return {
-    text: formatNumber(
-      isAsPrinted ? displayValue : roundToSignificantDigits(displayValue, CONVERTED_DIGIT_COUNT),
-    ),
+    text: formatNumber(roundMeasurement(displayValue)),
     unit: getUnitLabel(toUnit),
   };
 }

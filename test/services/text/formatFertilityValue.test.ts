@@ -1,3 +1,5 @@
+import * as fc from 'fast-check';
+
 import { classifyFertility } from '../../../src/services/fertility/classifyFertility';
 import { CANONICAL_UNITS, UNIT_PRESETS } from '../../../src/services/soil/units';
 import {
@@ -46,4 +48,21 @@ test('converted limits gain digits when one would round to a value above it', ()
     text: '3.07',
     limits: ['≤ 0.3836', '≤ 1.023', '≤ 1.79', '≤ 3.069', '> 3.069'],
   });
+});
+
+test('a value typed in any unit lies within the displayed limits of its class', () => {
+  const units = fc.constantFrom(['mg/dm3', 1], ['mmolc/dm3', 39.1], ['cmolc/dm3', 391]);
+  const limits = fc.constantFrom(15, 40, 70, 120);
+  const offsets = fc.integer({ min: -30, max: 30 });
+  fc.assert(
+    fc.property(units, limits, offsets, ([unit, mgPerUnit], limit, offset) => {
+      const typedValue = Number((limit / mgPerUnit + offset / 10_000).toFixed(4));
+      const analysis = { K: typedValue * mgPerUnit };
+      const bar = formatBar('K', analysis, { ...CANONICAL_UNITS, K: unit });
+      const upperLimits = bar.limits.slice(0, 4).map((text) => Number(text.slice(2)));
+      const exceededLimits = upperLimits.filter((upperLimit) => Number(bar.text) > upperLimit);
+      expect(exceededLimits).toHaveLength(classifyFertility(analysis).K.classIndex);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });

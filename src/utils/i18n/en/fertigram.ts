@@ -48,10 +48,10 @@ export const fertigram = {
     clayOrRemainingP: 'Its class needs clay or remaining P',
   },
   table: {
-    general: 'General classes ({{source}})',
-    resin: 'Resin, annual crops ({{source}})',
-    clayPct: 'Mehlich-1, clay {{range}} ({{source}})',
-    remainingP: 'Mehlich-1, remaining P {{range}} ({{source}})',
+    general: 'General classes\n{{source}}',
+    resin: 'Resin, annual crops\n{{source}}',
+    clayPct: 'Mehlich-1, clay {{range}}\n{{source}}',
+    remainingP: 'Mehlich-1, remaining P {{range}}\n{{source}}',
   },
   meaning: {
     pH: 'Acid soil frees toxic aluminium and holds back nutrients; too high a pH locks up micronutrients.',

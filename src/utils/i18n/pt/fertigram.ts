@@ -51,10 +51,10 @@ export const fertigram: Translation<typeof en> = {
     clayOrRemainingP: 'A classe depende de argila ou P-rem',
   },
   table: {
-    general: 'Classes gerais ({{source}})',
-    resin: 'Resina, culturas anuais ({{source}})',
-    clayPct: 'Mehlich-1, argila {{range}} ({{source}})',
-    remainingP: 'Mehlich-1, P remanescente {{range}} ({{source}})',
+    general: 'Classes gerais\n{{source}}',
+    resin: 'Resina, culturas anuais\n{{source}}',
+    clayPct: 'Mehlich-1, argila {{range}}\n{{source}}',
+    remainingP: 'Mehlich-1, P remanescente {{range}}\n{{source}}',
   },
   meaning: {
     pH: 'Solo ácido libera alumínio tóxico e retém nutrientes; pH alto demais indisponibiliza micronutrientes.',
