@@ -1,13 +1,13 @@
 import { UNIT_PRESETS } from '../../src/services/soil/units';
+import { SIGNATURE_IMAGE } from '../../test/fixtures/signature';
 import type { OpenOptions } from '../support/PreviewApp';
 import { expect } from '../support/test';
 import { defineScene, type SceneContext } from './support/defineScene';
 
-const SIGNATURE_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 300 100" width="300" height="100"><path d="M20 70C60 0 80 10 60 80c30-60 40 10 60-25s25 30 45 0 25 20 45 0q30 10 70-15" fill="none" stroke="navy" stroke-width="3"/></svg>`;
 const TECHNICIAN = {
   technicianName: 'Tech B',
   technicianReg: 'CREA-MG 123456/D',
-  signatureDataUri: `data:image/svg+xml;base64,${btoa(SIGNATURE_SVG)}`,
+  signatureDataUri: SIGNATURE_IMAGE,
 };
 const LONG_NAME = 'Cooperativa Agropecuária dos Produtores Rurais do Alto Paranaíba, '.repeat(2);
 

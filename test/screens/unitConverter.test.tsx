@@ -14,7 +14,7 @@ beforeEach(async () => {
 test('converts as the user types, and shows the factor', () => {
   fillField('Value', '25,5');
   expect(getResult().getByText('2.55')).toBeOnTheScreen();
-  expect(getResult().getByText('÷ 10')).toBeOnTheScreen();
+  expect(getResult().getByText('Divide by 10')).toBeOnTheScreen();
 });
 
 test('swaps the units and keeps the typed value', async () => {

@@ -33,7 +33,6 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
           />
         </Card>
       </Section>
-      <Sources />
       <Card isFlush>
         <ListRow
           icon={Scale}
@@ -42,6 +41,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
           onPress={() => navigation.navigate('Licences')}
         />
       </Card>
+      <Sources />
     </Screen>
   );
 }

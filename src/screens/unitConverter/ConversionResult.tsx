@@ -33,13 +33,10 @@ export function ConversionResult({ conversion, value }: ConversionResultProps) {
         unit={getUnitLabel(conversion.toUnit)}
       />
       <View accessible style={styles.factor}>
-        <Text variant="caption" color="textSecondaryOnInverse">
-          {`${t('converter.factor')} `}
-          <Text variant="captionStrong" color="accent">
-            {operation}
-          </Text>
+        <Text variant="captionStrong" color="accent" style={styles.factorText}>
+          {operation}
         </Text>
-        <Text variant="caption" color="textSecondaryOnInverse" style={styles.equivalence}>
+        <Text variant="caption" color="textSecondaryOnInverse" style={styles.factorText}>
           {equivalence}
         </Text>
       </View>
@@ -54,5 +51,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: SPACING.md,
   },
-  equivalence: { flexShrink: 1 },
+  factorText: { flexShrink: 1 },
 });

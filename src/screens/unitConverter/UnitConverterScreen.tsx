@@ -1,11 +1,10 @@
 import { useState } from 'react';
 
-import { Card } from '../../components/Card';
 import { TextField } from '../../components/fields/TextField';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { INITIAL_CONVERSION, selectAttribute } from '../../services/soil/conversion';
+import { getValueRule, INITIAL_CONVERSION, selectAttribute } from '../../services/soil/conversion';
 import { getUnitLabel } from '../../services/soil/units';
 import { formatNumberError } from '../../utils/i18n/formatNumberError';
 import { useLocale } from '../../utils/i18n/useLocale';
@@ -20,11 +19,7 @@ export function UnitConverterScreen() {
   const [conversion, setConversion] = useState(INITIAL_CONVERSION);
   const [text, setText] = useState('');
   const { attribute, fromUnit, toUnit } = conversion;
-  const validation = validateNumber(text, {
-    kind: fromUnit === 'mg/dm3' ? 'largeDecimal' : 'decimal',
-    min: 0,
-    max: 100000,
-  });
+  const validation = validateNumber(text, getValueRule(conversion));
   const unitLabel = getUnitLabel(fromUnit);
   return (
     <Screen header={<ScreenHeader title={t('converter.title')} />}>
@@ -33,18 +28,16 @@ export function UnitConverterScreen() {
         onChange={(selected) => setConversion(selectAttribute(conversion, selected))}
       />
       <ConversionResult conversion={conversion} value={getValidValue(validation)} />
-      <Card>
-        <TextField
-          label={t('converter.value')}
-          inputMode="decimal"
-          unit={unitLabel}
-          value={text}
-          onChangeText={setText}
-          error={formatNumberError(validation, locale, unitLabel)}
-          hint={t('converter.rounding')}
-        />
-        <UnitChoices conversion={conversion} onChange={setConversion} />
-      </Card>
+      <TextField
+        label={t('converter.value')}
+        inputMode="decimal"
+        unit={unitLabel}
+        value={text}
+        onChangeText={setText}
+        error={formatNumberError(validation, locale, unitLabel)}
+        hint={t('converter.rounding')}
+      />
+      <UnitChoices conversion={conversion} onChange={setConversion} />
       {[fromUnit, toUnit].includes('g/dm3') && (
         <Notice tone="info" message={t('converter.densityNote')} />
       )}

@@ -1,3 +1,5 @@
+import type { NumberRule } from '../../utils/validateNumber';
+import { reachesThousands } from './measurementLimits';
 import {
   CANONICAL_UNITS,
   getValidUnits,
@@ -46,4 +48,10 @@ export function selectUnit(
 ): Conversion {
   const changed = { ...conversion, [side]: unit };
   return changed.fromUnit === changed.toUnit ? swapUnits(conversion) : changed;
+}
+
+/** The maximum is above every attribute's limit, in any of its units. */
+export function getValueRule({ attribute, fromUnit }: Conversion): NumberRule {
+  const kind = reachesThousands(attribute, fromUnit) ? 'largeDecimal' : 'decimal';
+  return { kind, min: 0, max: 100_000 };
 }

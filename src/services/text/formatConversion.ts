@@ -15,16 +15,16 @@ export function formatConvertedValue(
 }
 
 /**
- * Returns `÷ 200.4` and `1 cmolc/dm³ = 200.4 mg/dm³`. A factor below 1 is given as a division,
+ * Returns `Divide by 200.4` and `1 cmolc/dm³ = 200.4 mg/dm³`. A factor below 1 is given as a division,
  * because only its inverse is exact.
  */
-export function formatConversionFactor(conversion: Conversion, { formatNumber }: Locale) {
+export function formatConversionFactor(conversion: Conversion, { t, formatNumber }: Locale) {
   const isDivision = convertUnit({ ...conversion, value: 1 }) < 1;
   const toSmallerUnit = isDivision ? swapUnits(conversion) : conversion;
   const factor = formatNumber(convertUnit({ ...toSmallerUnit, value: 1 }));
   const { fromUnit, toUnit } = toSmallerUnit;
   return {
-    operation: `${isDivision ? '÷' : '×'} ${factor}`,
+    operation: t(isDivision ? 'converter.divide' : 'converter.multiply', { factor }),
     equivalence: `1 ${getUnitLabel(fromUnit)} = ${factor} ${getUnitLabel(toUnit)}`,
   };
 }

@@ -19,7 +19,7 @@ test.each<[Conversion, number, string]>([
 test('a factor above 1 is a multiplication', () => {
   const conversion: Conversion = { attribute: 'K', fromUnit: 'mmolc/dm3', toUnit: 'mg/dm3' };
   expect(formatConversionFactor(conversion, en)).toEqual({
-    operation: '× 39.1',
+    operation: 'Multiply by 39.1',
     equivalence: '1 mmolc/dm³ = 39.1 mg/dm³',
   });
 });
@@ -27,7 +27,7 @@ test('a factor above 1 is a multiplication', () => {
 test('a factor below 1 is a division by its exact inverse', () => {
   const conversion: Conversion = { attribute: 'Ca', fromUnit: 'mg/dm3', toUnit: 'cmolc/dm3' };
   expect(formatConversionFactor(conversion, getLocale('pt'))).toEqual({
-    operation: '÷ 200,4',
+    operation: 'Divida por 200,4',
     equivalence: '1 cmolc/dm³ = 200,4 mg/dm³',
   });
 });

@@ -2,7 +2,7 @@ export const settings = {
   technician: {
     title: 'Responsible technician',
     add: 'Add your details',
-    addHint: 'Name, registration and signature for your reports',
+    addHint: 'Name, registration and signature',
     noRegistration: 'No registration number',
     intro: 'Every new report starts with these details. Reports already issued do not change.',
     name: 'Name',
@@ -10,7 +10,7 @@ export const settings = {
     registration: 'Registration number',
     registrationHint: 'CREA or CFTA, as it should be printed.',
     savedSignature: 'Saved signature',
-    signatureHint: 'Optional. It is filled in only on reports under this name.',
+    signatureHint: 'Optional. Used only on reports in this name.',
   },
   units: {
     section: 'Units',
@@ -22,7 +22,7 @@ export const settings = {
     custom: '{{unit}}, with your own changes',
     fixedUnits: 'P is always in mg/dm³, and remaining P in mg/L.',
   },
-  converterHint: 'Between cmolc, mmolc, mg, % and g/kg',
+  converterHint: 'cmolc, mmolc, mg, % and g/kg',
   language: {
     title: 'Language',
     system: 'Same as the phone',

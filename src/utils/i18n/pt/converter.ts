@@ -10,8 +10,9 @@ export const converter: Translation<typeof en> = {
   swap: 'Inverter unidades',
   resultLabel: '{{name}}: {{value}} {{unit}} equivale a',
   emptyResultLabel: '{{name}}: digite um valor para converter',
-  factor: 'Fator',
+  multiply: 'Multiplique por {{factor}}',
+  divide: 'Divida por {{factor}}',
   rounding: 'O resultado é arredondado para 3 algarismos significativos.',
   densityNote:
-    'Os laboratórios usam g/dm³ e g/kg como equivalentes, como se 1 dm³ de solo pesasse 1 kg.',
+    'Os laboratórios usam g/dm³ e g/kg como equivalentes, como se 1\u00a0dm³ de solo pesasse 1\u00a0kg.',
 };

@@ -5,7 +5,7 @@ export const settings: Translation<typeof en> = {
   technician: {
     title: 'Responsável técnico',
     add: 'Informe seus dados',
-    addHint: 'Nome, registro e assinatura para os seus laudos',
+    addHint: 'Nome, registro e assinatura',
     noRegistration: 'Sem registro profissional',
     intro: 'Todo laudo novo começa com estes dados. Os laudos já emitidos não mudam.',
     name: 'Nome',
@@ -13,7 +13,7 @@ export const settings: Translation<typeof en> = {
     registration: 'Registro profissional',
     registrationHint: 'CREA ou CFTA, como deve sair no laudo.',
     savedSignature: 'Assinatura salva',
-    signatureHint: 'Opcional. Só é preenchida nos laudos com este nome.',
+    signatureHint: 'Opcional. Usada só nos laudos com este nome.',
   },
   units: {
     section: 'Unidades',
@@ -25,7 +25,7 @@ export const settings: Translation<typeof en> = {
     custom: '{{unit}}, com ajustes seus',
     fixedUnits: 'O P é sempre em mg/dm³, e o P remanescente, em mg/L.',
   },
-  converterHint: 'Entre cmolc, mmolc, mg, % e g/kg',
+  converterHint: 'cmolc, mmolc, mg, % e g/kg',
   language: {
     title: 'Idioma',
     system: 'Igual ao do celular',
