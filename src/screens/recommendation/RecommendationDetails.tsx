@@ -10,6 +10,7 @@ import type { HistoryEntry } from '../../services/platform/repository';
 import { formatOutcome } from '../../services/report/formatOutcome';
 import { getAllSteps } from '../../services/report/getAllSteps';
 import { useLocale } from '../../utils/i18n/useLocale';
+import { CriteriaSection } from '../gypsum/CriteriaSection';
 import { EarlierValuesNotice } from '../shared/EarlierValuesNotice';
 import { OutcomeCard } from '../shared/OutcomeCard';
 import { ParameterSection } from './ParameterSection';
@@ -39,6 +40,7 @@ export function RecommendationDetails({ recommendation, reports }: HistoryEntry)
       <OutcomeCard recommendation={recommendation} />
       <WarningList need={need} sampleDepthCm={inputs.sample.depthCm} />
       <ReportSection reports={reports} />
+      {'criteria' in need && <CriteriaSection criteria={need.criteria} />}
       <ParameterSection recommendation={recommendation} />
       <StepList steps={getAllSteps(recommendation)} />
     </Screen>

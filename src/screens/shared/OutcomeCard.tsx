@@ -47,7 +47,7 @@ export const OutcomeCard = memo(function OutcomeCard({
         <FigureView figure={need} isPrimary />
       </View>
       {verdict !== undefined && (
-        <Text variant="subheading" color="positiveOnInverse">
+        <Text variant="subheading" color="accent">
           {verdict}
         </Text>
       )}

@@ -22,7 +22,7 @@ export interface Outcome {
   need: Figure;
   /** The dose, and the total when its count or area was given. */
   quantities: Figure[];
-  /** "Liming not required" or "Gypsum not required". */
+  /** "Liming not required", or the state of the gypsum indication. */
   verdict?: string;
   /** The expected base saturation, or the sentence that introduces `criteria`. */
   explanation?: string;
@@ -112,7 +112,9 @@ function formatGypsumOutcome({ need, inputs }: GypsumRecommendation, locale: Loc
     title: t(`report.outcome.title.${isEstimate ? 'gypsumEstimate' : 'gypsum'}`),
     need: { label, value: formatNeed(needTha, locale), shares: [] },
     quantities: [],
-    verdict: indication === 'notIndicated' ? t('calculation.gypsumNotRequired') : undefined,
+    verdict: t(
+      indication === 'notIndicated' ? 'calculation.gypsumNotRequired' : `gypsum.${indication}`,
+    ),
     explanation: t(`report.outcome.indication.${explanationKey}`),
     criteria: need.criteria.map((criterion) => formatCriterion(criterion, locale)),
   };

@@ -89,7 +89,7 @@ function formatLimingParameters(recommendation: LimingRecommendation, locale: Lo
 function formatGypsumParameters({ inputs }: GypsumRecommendation, { t }: Locale): Parameter[] {
   const { methodId, cropCycle } = inputs.request;
   if (methodId !== 'sousaLobato2004') return [];
-  return [{ label: t('report.parameter.cropCycle'), value: t(`report.cropCycle.${cropCycle}`) }];
+  return [{ label: t('gypsum.cropCycle.label'), value: t(`gypsum.cropCycle.${cropCycle}`) }];
 }
 
 /** Lists the method, and those of the technician's choices that the method used. */

@@ -34,6 +34,5 @@ export function normalizeReportDetails(details: ReportDetails, sampleCode: strin
 
 /** The saved signature belongs to the saved name, and never goes above another one. */
 export function getSavedSignature(technicianName: string, settings: Settings): string | undefined {
-  const name = technicianName.trim();
-  return name !== '' && name === settings.technicianName ? settings.signatureDataUri : undefined;
+  return technicianName.trim() === settings.technicianName ? settings.signatureDataUri : undefined;
 }

@@ -53,7 +53,7 @@ export const PAGE_STYLES = html`<style>
     display: block;
   }
   section {
-    margin-top: 1.15em;
+    margin-top: 1.35em;
   }
   small,
   dt,
@@ -87,6 +87,9 @@ export const PAGE_STYLES = html`<style>
     display: flex;
     flex-wrap: wrap;
     gap: 0.5em 2.4em;
+  }
+  .facts small {
+    display: block;
   }
   .identification .facts > div {
     flex-grow: 1;
@@ -144,15 +147,17 @@ export const PAGE_STYLES = html`<style>
   .fertigram {
     display: grid;
     grid-template-columns: 1fr 1fr;
-    column-gap: 1.6em;
+    column-gap: 2.6em;
   }
-  .bar-row {
+  .bars {
     display: grid;
-    grid-template-columns: 18% 23% 1fr 25%;
+    grid-template-columns: auto auto 1fr auto;
     align-items: center;
-    gap: 0.6em;
-    padding: 0.13em 0;
+    gap: 0.35em 0.8em;
     font-size: 0.95em;
+  }
+  .bars p {
+    white-space: nowrap;
   }
   .bar-value {
     text-align: right;
@@ -164,7 +169,7 @@ export const PAGE_STYLES = html`<style>
   }
   .analysis .facts {
     column-gap: 1.8em;
-    margin-top: 0.5em;
+    margin-top: 0.7em;
     font-size: 0.95em;
   }
   .analysis .facts > div {
@@ -195,6 +200,9 @@ export const PAGE_STYLES = html`<style>
     font-style: italic;
   }
 
+  .source {
+    margin-top: 0.25em;
+  }
   .signature {
     margin-top: 0.8em;
     text-align: center;

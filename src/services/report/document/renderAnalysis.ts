@@ -27,16 +27,15 @@ function renderBar(classification: Classification): Html {
   </svg>`;
 }
 
+/** Returns the four cells of one row of a grid. */
 function renderRow({ symbol, method, value, classification, classLabel }: FertigramRow): Html {
   const label =
     classification.status === 'classified'
       ? html`<b style="color: ${LIGHT_RATING_COLORS[classification.rating].text}">${classLabel}</b>`
       : html`<span class="muted">${classLabel}</span>`;
-  return html`<div class="bar-row">
-    <p><b>${symbol}</b> <small>${method}</small></p>
+  return html`<p><b>${symbol}</b> <small>${method}</small></p>
     <p class="bar-value">${value?.text ?? '–'} <small>${value?.unit}</small></p>
-    ${renderBar(classification)} ${label}
-  </div>`;
+    ${renderBar(classification)} ${label}`;
 }
 
 function formatMeasurements(
@@ -85,8 +84,8 @@ export function renderAnalysis(recommendation: Recommendation, locale: Locale): 
   return html`<section class="analysis unbroken">
     <h2>${locale.t('report.document.analysis')}</h2>
     <div class="fertigram">
-      <div>${rows.slice(0, ROWS_PER_COLUMN)}</div>
-      <div>${rows.slice(ROWS_PER_COLUMN)}</div>
+      <div class="bars">${rows.slice(0, ROWS_PER_COLUMN)}</div>
+      <div class="bars">${rows.slice(ROWS_PER_COLUMN)}</div>
     </div>
     ${renderFacts(otherValues)} ${renderSubsoil(recommendation, locale)}
   </section>`;

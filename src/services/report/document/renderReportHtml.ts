@@ -6,6 +6,7 @@ import { formatOutcome } from '../formatOutcome';
 import { formatParameters } from '../formatParameters';
 import { html } from '../html';
 import type { ReportDetails } from '../reportDetails';
+import { PAGE_STYLES } from './pageStyles';
 import { renderAnalysis } from './renderAnalysis';
 import { renderCalculation } from './renderCalculation';
 import { renderFacts, renderTypedText } from './renderFacts';
@@ -13,7 +14,6 @@ import { renderHeader, renderIdentification } from './renderHeader';
 import { renderOutcome, renderWarnings } from './renderOutcome';
 import { renderSignature } from './renderSignature';
 import { renderSources } from './renderSources';
-import { PAGE_STYLES } from './pageStyles';
 import { SCREEN_STYLES } from './screenStyles';
 
 interface ReportContent {

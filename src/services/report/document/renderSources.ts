@@ -36,14 +36,14 @@ function formatClassSources(analysis: SoilAnalysis, { t }: Locale): string[] {
 
 export function renderSources(recommendation: Recommendation, locale: Locale): Html {
   const { request, sample } = recommendation.inputs;
-  const { source, scope, evidence } = formatMethodInfo(request.methodId, locale);
+  const { source, evidence } = formatMethodInfo(request.methodId, locale);
   const sources = [
-    locale.t('report.source.method', { source, scope, evidence }),
+    locale.t('report.source.method', { source, evidence }),
     ...(recommendation.kind === 'liming' ? formatCropSources(recommendation, locale) : []),
     ...formatClassSources(sample.analysis, locale),
   ];
   return html`<section>
     <h2>${locale.t('report.document.sources')}</h2>
-    ${sources.map((text) => html`<p class="fine-print">${text}</p>`)}
+    ${sources.map((text) => html`<p class="fine-print source">${text}</p>`)}
   </section>`;
 }

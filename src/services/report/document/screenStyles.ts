@@ -42,12 +42,12 @@ export const SCREEN_STYLES = html`<style>
       font-size: 0.9em;
     }
     .fertigram {
-      grid-template-columns: 1fr;
+      grid-template-columns: auto auto minmax(48px, 1fr) auto;
+      align-items: center;
+      gap: 0.5em;
     }
-    .bar-row {
-      grid-template-columns: 19% 28% 1fr 24%;
-      gap: 0.4em;
-      padding: 0.25em 0;
+    .bars {
+      display: contents;
     }
     .step {
       grid-template-columns: 1fr auto;

@@ -83,13 +83,12 @@ export const report = {
     currentV: 'Base saturation is {{currentV}}%.',
     projectedV: 'Expected base saturation after liming: {{projectedV}}% (now {{currentV}}%).',
     indication: {
-      indicated:
-        'Gypsum is indicated: the 20–40 cm layer meets at least one criterion of the method.',
+      indicated: 'The 20–40 cm layer meets at least one criterion of the method.',
       notIndicated: 'The 20–40 cm layer meets no criterion of the method.',
       notAssessed:
-        'The subsoil was not analysed. Apply this dose only if an analysis of the 20–40 cm layer meets at least one criterion of the method.',
+        'Apply this dose only if an analysis of the 20–40 cm layer meets at least one criterion of the method.',
       zeroEstimate:
-        'The subsoil was not analysed, so this does not rule gypsum out. It is indicated if an analysis of the 20–40 cm layer meets at least one criterion of the method.',
+        'This estimate does not rule gypsum out. It is indicated if an analysis of the 20–40 cm layer meets at least one criterion of the method.',
     },
   },
   parameter: {
@@ -101,11 +100,9 @@ export const report = {
     cecShares: 'Targets in the CEC',
     limestone: 'Limestone',
     application: 'Application',
-    cropCycle: 'Crop cycle',
   },
   origin: { cropTable: 'from the crop table', technician: 'set by the technician' },
   application: { surface: 'On the surface', incorporated: 'Incorporated to {{depth}} cm' },
-  cropCycle: { annual: 'Annual', perennial: 'Perennial' },
   document: {
     issuedOn: 'Issued on {{date}}',
     customer: 'Customer',
@@ -133,9 +130,9 @@ export const report = {
     calculatedOn: 'Calculated with Solalvo on {{date}}',
   },
   source: {
-    method: 'Method: {{source}}. {{scope}} {{evidence}}',
+    method: 'Method: {{source}}. {{evidence}}',
     cropTargets:
-      '{{targets}}: Quadro 8.1 of the 5ª Aproximação (CFSEMG, 1999), from transcriptions.',
+      'Crop targets ({{targets}}): Quadro 8.1 of the 5ª Aproximação (CFSEMG, 1999), from transcriptions.',
     classes:
       'Fertility classes: {{sources}}. They are not specific to the crop; independent transcriptions agree on them.',
   },

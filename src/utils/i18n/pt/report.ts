@@ -87,13 +87,12 @@ export const report: Translation<typeof en> = {
     projectedV:
       'Saturação por bases esperada após a calagem: {{projectedV}}% (hoje {{currentV}}%).',
     indication: {
-      indicated:
-        'A gessagem é indicada: a camada de 20–40 cm atende a pelo menos um critério do método.',
+      indicated: 'A camada de 20–40 cm atende a pelo menos um critério do método.',
       notIndicated: 'A camada de 20–40 cm não atende a nenhum critério do método.',
       notAssessed:
-        'O subsolo não foi analisado. Aplique esta dose somente se uma análise da camada de 20–40 cm atender a pelo menos um critério do método.',
+        'Aplique esta dose somente se uma análise da camada de 20–40 cm atender a pelo menos um critério do método.',
       zeroEstimate:
-        'O subsolo não foi analisado, então isto não descarta a gessagem. Ela é indicada se uma análise da camada de 20–40 cm atender a pelo menos um critério do método.',
+        'Esta estimativa não descarta a gessagem. Ela é indicada se uma análise da camada de 20–40 cm atender a pelo menos um critério do método.',
     },
   },
   parameter: {
@@ -105,11 +104,9 @@ export const report: Translation<typeof en> = {
     cecShares: 'Metas na CTC',
     limestone: 'Calcário',
     application: 'Aplicação',
-    cropCycle: 'Ciclo da cultura',
   },
   origin: { cropTable: 'da tabela de culturas', technician: 'a critério do responsável técnico' },
   application: { surface: 'Em superfície', incorporated: 'Incorporado até {{depth}} cm' },
-  cropCycle: { annual: 'Anual', perennial: 'Perene' },
   document: {
     issuedOn: 'Emitida em {{date}}',
     customer: 'Cliente',
@@ -137,8 +134,9 @@ export const report: Translation<typeof en> = {
     calculatedOn: 'Calculado com o Solalvo em {{date}}',
   },
   source: {
-    method: 'Método: {{source}}. {{scope}} {{evidence}}',
-    cropTargets: '{{targets}}: Quadro 8.1 da 5ª Aproximação (CFSEMG, 1999), conforme transcrições.',
+    method: 'Método: {{source}}. {{evidence}}',
+    cropTargets:
+      'Metas da cultura ({{targets}}): Quadro 8.1 da 5ª Aproximação (CFSEMG, 1999), conforme transcrições.',
     classes:
       'Classes de fertilidade: {{sources}}. Não são específicas da cultura; transcrições independentes coincidem.',
   },
