@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 const POINT_COUNT = 70;
 
@@ -27,4 +27,6 @@ export async function drawSignature(page: Page, padName = 'Signature pad, empty'
   await moveTo(0.83, 0.72);
   await page.mouse.down();
   await page.mouse.up();
+  // A signed pad has another name.
+  await expect(pad).toBeHidden();
 }

@@ -10,7 +10,6 @@ import { pickSignatureImage } from '../../services/report/pickSignatureImage';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { Button } from '../Button';
 import { Field } from '../fields/Field';
-import { FieldError } from '../fields/FieldError';
 import { IconButton } from '../IconButton';
 import { LIGHT_COLORS } from '../theme/colors';
 import { RADII, SPACING } from '../theme/metrics';
@@ -39,7 +38,11 @@ export function SignatureField({ input, hint }: SignatureFieldProps) {
   }
 
   return (
-    <Field label={t('report.signature.label')} hint={hint}>
+    <Field
+      label={t('report.signature.label')}
+      hint={hint}
+      error={pickError && t(`report.signature.${pickError}`, { maxKb: MAX_SIGNATURE_BYTES / 1000 })}
+    >
       <View style={styles.paper}>
         {imageDataUri === undefined ? (
           <SignaturePad strokes={strokes} onStrokeEnd={input.addStroke} svgRef={svgRef} />
@@ -88,11 +91,6 @@ export function SignatureField({ input, hint }: SignatureFieldProps) {
           />
         )}
       </View>
-      {pickError && (
-        <FieldError
-          message={t(`report.signature.${pickError}`, { maxKb: MAX_SIGNATURE_BYTES / 1000 })}
-        />
-      )}
     </Field>
   );
 }

@@ -20,8 +20,15 @@ function createStrokeGesture(
   onChange: (stroke: Stroke | undefined) => void,
   onEnd: (stroke: Stroke) => void,
 ) {
-  // Touch events arrive faster than renders, so the gesture keeps its own points.
-  let stroke: Stroke | undefined;
+  // Touch events arrive faster than renders, so the gesture keeps its own points. They are in an
+  // object because the worklets Babel plugin gives each callback its own copy of a variable.
+  const touch: { stroke?: Stroke } = {};
+
+  function setStroke(stroke: Stroke | undefined): void {
+    touch.stroke = stroke;
+    onChange(stroke);
+  }
+
   return (
     Gesture.Pan()
       .withTestId('signature-stroke')
@@ -29,19 +36,12 @@ function createStrokeGesture(
       // Activates before the enclosing scroll view, which waits for a few points of movement.
       .minDistance(0)
       .maxPointers(1)
-      .onBegin(({ x, y }) => {
-        stroke = [{ x, y }];
-        onChange(stroke);
-      })
-      .onUpdate(({ x, y }) => {
-        stroke = stroke && [...stroke, { x, y }];
-        onChange(stroke);
-      })
-      // Unlike onEnd, this also runs for a dot, which never activates the gesture.
+      .onBegin(({ x, y }) => setStroke([{ x, y }]))
+      .onUpdate(({ x, y }) => setStroke(touch.stroke && [...touch.stroke, { x, y }]))
+      // Unlike onEnd, this also runs for a dot, which may never activate the gesture.
       .onFinalize(() => {
-        if (stroke) onEnd(stroke);
-        stroke = undefined;
-        onChange(stroke);
+        if (touch.stroke) onEnd(touch.stroke);
+        setStroke(undefined);
       })
   );
 }
@@ -67,7 +67,7 @@ export function SignaturePad({ strokes, onStrokeEnd, svgRef }: SignaturePadProps
       >
         <View style={styles.guide}>
           {visibleStrokes.length === 0 && (
-            <Text variant="caption" selectable={false} style={styles.prompt}>
+            <Text variant="caption" style={styles.prompt}>
               {t('report.signature.prompt')}
             </Text>
           )}
@@ -94,7 +94,11 @@ export function SignaturePad({ strokes, onStrokeEnd, svgRef }: SignaturePadProps
 
 const styles = StyleSheet.create({
   pad: { flex: 1, justifyContent: 'flex-end', padding: SPACING.lg, paddingBottom: SPACING.xxl },
-  guide: { borderBottomWidth: 1, borderBottomColor: LIGHT_COLORS.inputBorder },
+  guide: {
+    pointerEvents: 'none',
+    borderBottomWidth: 1,
+    borderBottomColor: LIGHT_COLORS.inputBorder,
+  },
   prompt: { paddingBottom: SPACING.sm, textAlign: 'center', color: LIGHT_COLORS.textSecondary },
   ink: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
 });

@@ -10,7 +10,7 @@ import type { HistoryEntry } from '../../services/platform/repository';
 import { formatOutcome } from '../../services/report/formatOutcome';
 import { getAllSteps } from '../../services/report/getAllSteps';
 import { useLocale } from '../../utils/i18n/useLocale';
-import { CriteriaSection } from '../gypsum/CriteriaSection';
+import { CriteriaSection } from '../shared/calculation/CriteriaSection';
 import { EarlierValuesNotice } from '../shared/EarlierValuesNotice';
 import { OutcomeCard } from '../shared/OutcomeCard';
 import { ParameterSection } from './ParameterSection';

@@ -31,7 +31,7 @@ export function ReportForm({ recommendation, onCreate }: ReportFormProps) {
       header={
         <ScreenHeader
           title={t('report.form.title')}
-          subtitle={t('report.form.recommendationSaved')}
+          subtitle={t(`report.form.saved.${recommendation.kind}`)}
           dismissal="close"
         />
       }

@@ -11,25 +11,26 @@ import { formatOutcome, type Figure } from '../../services/report/formatOutcome'
 import { joinValueAndUnit } from '../../services/text/formatSoilValue';
 import { useLocale } from '../../utils/i18n/useLocale';
 
-function FigureView({ figure, isPrimary }: { figure: Figure; isPrimary: boolean }) {
+function ShareList({ shares }: Pick<Figure, 'shares'>) {
+  return shares.map(({ name, value }) => (
+    <Text key={name} variant="caption" color="textOnInverse">
+      {`${name}: ${joinValueAndUnit(value)}`}
+    </Text>
+  ));
+}
+
+function QuantityRow({ label, value, shares }: Figure) {
+  const styles = useStyles();
   return (
-    <>
-      <Text variant="caption" color="textSecondaryOnInverse">
-        {figure.label}
-      </Text>
-      <View>
-        <ResultValue
-          {...figure.value}
-          variant={isPrimary ? 'resultSmall' : 'title'}
-          color={isPrimary ? 'textOnInverse' : 'accent'}
-        />
-        {figure.shares.map(({ name, value }) => (
-          <Text key={name} variant="caption" color="textOnInverse">
-            {`${name}: ${joinValueAndUnit(value)}`}
-          </Text>
-        ))}
+    <View style={styles.row}>
+      <View style={styles.labels}>
+        <Text variant="caption" color="textSecondaryOnInverse">
+          {label}
+        </Text>
+        <ShareList shares={shares} />
       </View>
-    </>
+      <ResultValue {...value} variant="title" color="accent" />
+    </View>
   );
 }
 
@@ -44,7 +45,11 @@ export const OutcomeCard = memo(function OutcomeCard({
   return (
     <ResultCard hasBands>
       <View>
-        <FigureView figure={need} isPrimary />
+        <Text variant="caption" color="textSecondaryOnInverse">
+          {need.label}
+        </Text>
+        <ResultValue {...need.value} variant="resultSmall" />
+        <ShareList shares={need.shares} />
       </View>
       {verdict !== undefined && (
         <Text variant="subheading" color="accent">
@@ -56,28 +61,23 @@ export const OutcomeCard = memo(function OutcomeCard({
           {explanation}
         </Text>
       )}
-      {quantities.length > 0 && (
-        <View style={styles.quantities}>
-          {quantities.map((figure) => (
-            <View key={figure.label} style={styles.quantity}>
-              <FigureView figure={figure} isPrimary={false} />
-            </View>
-          ))}
-        </View>
-      )}
+      {quantities.map((figure) => (
+        <QuantityRow key={figure.label} {...figure} />
+      ))}
     </ResultCard>
   );
 });
 
 const useStyles = createStyles((colors) => ({
-  quantities: {
+  row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.md,
-    marginTop: SPACING.sm,
-    paddingTop: SPACING.md,
+    alignItems: 'center',
+    columnGap: SPACING.md,
+    marginTop: SPACING.xs,
+    paddingTop: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.trackOnInverse,
   },
-  quantity: { flexGrow: 1, flexBasis: 140, justifyContent: 'space-between' },
+  labels: { flexGrow: 1, flexBasis: '50%' },
 }));

@@ -21,7 +21,7 @@ export const report = {
   },
   form: {
     title: 'Report',
-    recommendationSaved: 'Recommendation saved',
+    saved: { liming: 'Liming recommendation saved', gypsum: 'Gypsum recommendation saved' },
     customerSection: 'Customer and sample',
     technicianSection: 'Responsible technician',
     label: {

@@ -24,7 +24,7 @@ export const report: Translation<typeof en> = {
   },
   form: {
     title: 'Laudo',
-    recommendationSaved: 'Recomendação salva',
+    saved: { liming: 'Recomendação de calagem salva', gypsum: 'Recomendação de gessagem salva' },
     customerSection: 'Cliente e amostra',
     technicianSection: 'Responsável técnico',
     label: {
