@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ACID_ANALYSIS, buildSample } from '../fixtures/samples';
 import { fillField, pressButton, pressRadio, renderApp } from '../renderApp';
@@ -20,10 +21,10 @@ async function chooseCrop(name) {
 
 async function fillLimestones(firstMgoText) {
   await pressRadio(/^Ca\/Mg balance/);
-  fillField('Limestone 1: CaO, %', '48');
-  fillField('Limestone 1: MgO, %', firstMgoText);
-  fillField('Limestone 2: CaO, %', '30');
-  fillField('Limestone 2: MgO, %', '18');
+  fillField('Limestone 1: CaO%', '48');
+  fillField('Limestone 1: MgO%', firstMgoText);
+  fillField('Limestone 2: CaO%', '30');
+  fillField('Limestone 2: MgO%', '18');
 }
 
 test('says why the action is disabled before a target is set', async () => {
@@ -157,6 +158,21 @@ test('remembers the form for the next start', async () => {
   await pressButton(/^Liming/);
 
   expect(screen.getByRole('radio', { name: /^Espírito Santo, 2013: 4.67/ })).toBeChecked();
+});
+
+describe('with the keyboard open', () => {
+  const mockedHook = jest.mocked(useKeyboardState);
+  const closedKeyboardImplementation = mockedHook.getMockImplementation();
+  beforeEach(() => mockedHook.mockImplementation((select) => select({ isVisible: true })));
+  afterEach(() => mockedHook.mockImplementation(closedKeyboardImplementation));
+
+  test('repeats the need above the footer', async () => {
+    await openLiming();
+
+    fillField('Target V2', '60');
+
+    expect(screen.getByTestId('liming-summary')).toHaveTextContent(/3\.45/);
+  });
 });
 
 describe('a need of 0', () => {

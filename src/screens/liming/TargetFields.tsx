@@ -20,7 +20,7 @@ function EditedTargets({ crop, fields }: { crop: Crop; fields: TargetField[] }) 
   const { setCrop } = useLimingFormActions();
   if (fields.length === 0) return null;
   const tableValues = fields.map(
-    (field) => `${formatInputName(field, locale)} = ${locale.formatNumber(crop[field])}`,
+    (field) => `${formatInputName(field, locale)}\u00a0=\u00a0${locale.formatNumber(crop[field])}`,
   );
   return (
     <View style={styles.edited}>
@@ -59,6 +59,6 @@ export function TargetFields({ form }: { form: LimingForm }) {
 const styles = StyleSheet.create({
   // One line on a tablet, and a line of its own on a phone.
   crop: { flexGrow: 1, flexBasis: 280 },
-  edited: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  edited: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.xs },
   editedText: { flex: 1 },
 });

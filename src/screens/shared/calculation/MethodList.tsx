@@ -40,7 +40,7 @@ function MethodDetails({ sample, outcome: { calculation, blocker }, options }: M
   if (!options && !fault && warnings.length === 0) return null;
   return (
     <View style={styles.details}>
-      {options}
+      {!fault?.missingFields && options}
       {fault && <BlockerNotice blocker={fault} sampleId={sample.id} />}
       {calculation && <WarningList need={calculation.need} sampleDepthCm={sample.depthCm} />}
     </View>

@@ -64,5 +64,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   blocker: { flexShrink: 1 },
-  qualifiers: { flexShrink: 1, alignItems: 'flex-end', gap: SPACING.xs },
+  qualifiers: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'flex-end',
+    gap: SPACING.xs,
+    paddingBottom: SPACING.xs,
+  },
 });

@@ -8,7 +8,6 @@ import { InputBox } from '../../../components/fields/InputBox';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { COLUMN_STYLE, PAGE_MARGIN, SPACING } from '../../../components/theme/metrics';
-import { CROPS } from '../../../services/crops/crops';
 import { useLocale } from '../../../utils/i18n/useLocale';
 import { CropList, type CropListProps } from './CropList';
 
@@ -24,7 +23,7 @@ export function CropBrowser(listProps: Omit<CropListProps, 'query'>) {
       <View style={styles.search}>
         <InputBox
           label={t('crops.search.label')}
-          placeholder={t('crops.search.placeholder', { cropCount: String(CROPS.length) })}
+          placeholder={t('crops.search.label')}
           inputMode="search"
           enterKeyHint="search"
           autoCapitalize="none"

@@ -2,7 +2,6 @@ export const crops = {
   selectorTitle: 'Choose a crop',
   search: {
     label: 'Search crops',
-    placeholder: 'Search {{cropCount}} crops',
     clear: 'Clear search',
     results: 'Best matches',
   },

@@ -12,7 +12,7 @@ export const liming = {
     caTargetPct: 'Ca target',
     mgTargetPct: 'Mg target',
   },
-  limestoneField: { caoPct: 'CaO, %', mgoPct: 'MgO, %', prnt: 'PRNT, %' },
+  limestoneField: { caoPct: 'CaO%', mgoPct: 'MgO%', prnt: 'PRNT%' },
   balanceHint: 'Usually Ca is 50–70% of the CEC, Mg 10–20%.',
   depth: { label: 'Application depth', surface: 'Surface', incorporated: '{{depth}} cm' },
   editedTargets: 'Edited by you. The crop table has {{values}}.',

@@ -5,7 +5,6 @@ export const crops: Translation<typeof en> = {
   selectorTitle: 'Escolha a cultura',
   search: {
     label: 'Buscar cultura',
-    placeholder: 'Buscar entre {{cropCount}} culturas',
     clear: 'Limpar busca',
     results: 'Melhores resultados',
   },

@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const liming: Translation<typeof en> = {
   title: 'Calagem',
   resultTitle: 'Necessidade de calagem · {{method}}',
-  layer: 'camada de {{layer}}',
+  layer: 'camada {{layer}}',
   gauge: { now: 'V atual', after: 'após', cropMax: 'máx. cultura', generalMax: 'máx.' },
   crop: 'Cultura',
   field: {
@@ -15,14 +15,14 @@ export const liming: Translation<typeof en> = {
     caTargetPct: 'Meta de Ca',
     mgTargetPct: 'Meta de Mg',
   },
-  limestoneField: { caoPct: 'CaO, %', mgoPct: 'MgO, %', prnt: 'PRNT, %' },
+  limestoneField: { caoPct: 'CaO%', mgoPct: 'MgO%', prnt: 'PRNT%' },
   balanceHint: 'O usual é Ca em 50–70% da CTC e Mg em 10–20%.',
   depth: {
     label: 'Profundidade de aplicação',
     surface: 'Superfície',
     incorporated: '{{depth}} cm',
   },
-  editedTargets: 'Editado por você. Na tabela de culturas, {{values}}.',
+  editedTargets: 'Editado por você. Na tabela, {{values}}.',
   restoreTargets: 'Restaurar',
   noTarget: 'Sem meta',
   noPrnt: 'Sem PRNT',
