@@ -5,6 +5,7 @@ import { createRecord } from '../../utils/createRecord';
 
 export interface FieldFocusProps {
   ref(input: TextInput | null): void;
+  autoFocus: boolean;
   enterKeyHint: 'next' | 'done';
   onSubmitEditing(): void;
 }
@@ -13,7 +14,10 @@ export interface FieldFocusProps {
  * Moves the focus down the mounted fields of a form with the keyboard's Next key.
  * `fieldNames` lists them from top to bottom and must keep its identity between renders.
  */
-export function useFieldFocus<Name extends string>(fieldNames: readonly Name[]) {
+export function useFieldFocus<Name extends string>(
+  fieldNames: readonly Name[],
+  initialName?: Name,
+) {
   return useMemo(() => {
     const inputs = new Map<Name, TextInput | null>();
 
@@ -32,10 +36,12 @@ export function useFieldFocus<Name extends string>(fieldNames: readonly Name[]) 
     /** Spread `fieldProps[name]` on that field's input. */
     const fieldProps = createRecord(fieldNames, (name): FieldFocusProps => ({
       ref: (input) => void inputs.set(name, input),
+      // A native screen attaches after its first effects run, so `focusField` would be too early.
+      autoFocus: name === initialName,
       enterKeyHint: name === fieldNames.at(-1) ? 'done' : 'next',
       onSubmitEditing: () => focusNextField(name),
     }));
 
     return { fieldProps, focusField };
-  }, [fieldNames]);
+  }, [fieldNames, initialName]);
 }

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { FieldError } from '../../components/fields/FieldError';
@@ -19,6 +19,10 @@ import type { UpdateForm } from './useEditorSession';
 
 /** Unseen text that gives every label the same width, which grows with the phone's text size. */
 const LABEL_SIZER = '0'.repeat(15);
+
+// On Android a drag that starts on a right-aligned input does not scroll the form
+// (facebook/react-native#25594).
+const TEXT_ALIGN = Platform.OS === 'android' ? 'left' : 'right';
 
 function hasShortName(attribute: SoilAttribute) {
   return attribute === 'HAl' || attribute === 'organicMatter' || attribute === 'remainingP';
@@ -73,7 +77,7 @@ export const MeasurementRow = memo(function MeasurementRow({
             {...focusProps}
             label={label}
             inputMode="decimal"
-            textAlign="right"
+            textAlign={TEXT_ALIGN}
             value={text}
             isInvalid={settledError !== undefined}
             onChangeText={(nextText) => updateForm((form) => setEntryText(form, field, nextText))}

@@ -44,16 +44,17 @@ export function useSampleEditor(sampleId: string | undefined, initialField: Soil
   const { saveSample } = useSampleActions();
   const { rememberPreferences } = usePreferenceActions();
   const { discardDialog, allowLeaving } = useDiscardGuard(session.hasChanges, session.clearDraft);
-  const { fieldProps, focusField } = useFieldFocus(INPUT_NAMES);
+  const { fieldProps, focusField } = useFieldFocus(
+    INPUT_NAMES,
+    initialField && getFieldName(initialField),
+  );
   const [wasSaveRefused, setWasSaveRefused] = useState(false);
   const [unitStop, setUnitStop] = useState<{ review: UnitReview; afterSave: AfterSave }>();
   const [isSubsoilOpen, setIsSubsoilOpen] = useState(
     initialField?.layer === 'subsoil' || Object.values(session.form.subsoil).some(Boolean),
   );
   // An object, so that asking for the same input again runs the effect again.
-  const [focusRequest, setFocusRequest] = useState<{ name: InputName } | undefined>(
-    initialField && { name: getFieldName(initialField) },
-  );
+  const [focusRequest, setFocusRequest] = useState<{ name: InputName }>();
 
   useEffect(() => {
     if (focusRequest) focusField(focusRequest.name);
