@@ -132,8 +132,15 @@ defineScene('report-discard', async (scene) => {
   await waitForText(scene, scene.t('common.discard.title'));
 });
 
+defineScene('report-generating', async (scene) => {
+  await openForm(scene, { settings });
+  // The request is never answered, so the state lasts through every variant.
+  await scene.page.route('**/preview/pdf', () => {});
+  await pressButton(scene, scene.t('report.form.generate'));
+  await waitForText(scene, scene.t('report.form.generating'));
+});
+
 for (const [name, fault, textKey] of [
-  ['report-generating', 'slowPdf', 'report.form.generating'],
   ['report-pdf-error', 'pdfFailure', 'report.pdfError.title'],
   ['report-save-error', 'fullStorage', 'common.saveError.title'],
 ] as const) {

@@ -2,9 +2,13 @@ import { test } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync } from 'node:fs';
 
-import { buildLongestDetails, renderReportCase, REPORT_CASES } from '../../test/fixtures/reportCases';
-import { SIGNATURE_IMAGE } from '../../test/fixtures/signature';
 import { matchLanguage } from '../../src/utils/i18n/language';
+import {
+  buildLongestDetails,
+  renderReportCase,
+  REPORT_CASES,
+} from '../../test/fixtures/reportCases';
+import { SIGNATURE_IMAGE } from '../../test/fixtures/signature';
 
 const { baseSaturation, caMgBalance } = REPORT_CASES;
 

@@ -26,7 +26,7 @@ export const PAGE_STYLES = html`<style>
   body {
     color: var(--ink);
     font:
-      11.5px/1.35 -apple-system,
+      11.5px/1.3 -apple-system,
       Roboto,
       Helvetica,
       Arial,
@@ -53,7 +53,7 @@ export const PAGE_STYLES = html`<style>
     display: block;
   }
   section {
-    margin-top: 1.35em;
+    margin-top: 1.1em;
   }
   small,
   dt,
@@ -99,7 +99,7 @@ export const PAGE_STYLES = html`<style>
   }
 
   .outcome {
-    padding: 1em 1.4em;
+    padding: 0.85em 1.4em;
     border: 1.5px solid var(--ink);
     border-radius: 12px;
   }
@@ -117,6 +117,9 @@ export const PAGE_STYLES = html`<style>
     font-size: 2.7em;
     line-height: 1.2;
     letter-spacing: -0.02em;
+  }
+  .figure strong + span {
+    margin-left: 0.15em;
   }
   .verdict {
     flex: 2;
@@ -146,18 +149,15 @@ export const PAGE_STYLES = html`<style>
 
   .fertigram {
     display: grid;
-    grid-template-columns: 1fr 1fr;
-    column-gap: 2.6em;
+    grid-template-columns: auto auto;
+    column-gap: 1.6em;
   }
   .bars {
     display: grid;
-    grid-template-columns: auto auto 1fr auto;
+    grid-template-columns: auto max-content 9em auto;
     align-items: center;
     gap: 0.35em 0.8em;
     font-size: 0.95em;
-  }
-  .bars p {
-    white-space: nowrap;
   }
   .bar-value {
     text-align: right;
@@ -187,7 +187,7 @@ export const PAGE_STYLES = html`<style>
     display: grid;
     grid-template-columns: 21% 1fr 1fr 17%;
     column-gap: 1em;
-    padding: 0.35em 0;
+    padding: 0.3em 0;
     border-top: 1px solid var(--rule);
     font-size: 0.95em;
   }
@@ -204,7 +204,7 @@ export const PAGE_STYLES = html`<style>
     margin-top: 0.25em;
   }
   .signature {
-    margin-top: 0.8em;
+    margin-top: 0.4em;
     text-align: center;
   }
   .signature b {
@@ -216,13 +216,13 @@ export const PAGE_STYLES = html`<style>
     justify-content: center;
     width: 75mm;
     max-width: 100%;
-    height: 21mm;
+    height: 19mm;
     margin: 0 auto 0.4em;
     border-bottom: 1px solid var(--ink);
   }
   .signature img {
     max-width: 100%;
-    max-height: 20mm;
+    max-height: 18.5mm;
     object-fit: contain;
   }
   footer {

@@ -37,12 +37,12 @@ export const SCREEN_STYLES = html`<style>
       font-size: 1.4em;
     }
     .criteria li {
-      grid-template-columns: 4fr 3fr 3fr;
+      grid-template-columns: 1fr auto 24%;
       gap: 0.5em;
       font-size: 0.9em;
     }
     .fertigram {
-      grid-template-columns: auto auto minmax(48px, 1fr) auto;
+      grid-template-columns: max-content max-content minmax(40px, 1fr) auto;
       align-items: center;
       gap: 0.5em;
     }
