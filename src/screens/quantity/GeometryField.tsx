@@ -42,6 +42,7 @@ export function GeometryField({ field, state, isFixed, style }: GeometryFieldPro
   const { form } = state;
   const { rule, dimension, fixedUnit, isOptional } = FIELD_DEFS[field];
   const label = t(`quantity.field.${field}`);
+  const countHint = isOptional ? t('quantity.countHint') : undefined;
   return (
     <TextField
       // A fixed field takes no part in the Next key's order.
@@ -51,9 +52,8 @@ export function GeometryField({ field, state, isFixed, style }: GeometryFieldPro
       value={form.texts[field] ?? ''}
       onChangeText={(text) => state.changeText(field, text)}
       inputMode={rule.kind === 'count' ? 'numeric' : 'decimal'}
-      placeholder={isOptional ? t('common.optional') : undefined}
       editable={!isFixed}
-      hint={isFixed ? t('quantity.fixedDepth') : undefined}
+      hint={isFixed ? t('quantity.fixedDepth') : countHint}
       error={formatError(field, state, locale)}
       unit={fixedUnit}
       trailing={

@@ -42,22 +42,18 @@ export function QuantitySummary({ mode, quantity }: QuantitySummaryProps) {
           variant={isKeyboardVisible ? 'title' : 'resultSmall'}
         />
       </View>
-      <View testID="quantity-total" style={styles.total}>
-        <Text variant="caption" color="textSecondaryOnInverse">
-          {t('quantity.total')}
-        </Text>
-        {quantity.totalProductKg === undefined ? (
-          <Text variant="captionStrong" color="accent" style={styles.countPrompt}>
-            {t(`quantity.countPrompt.${mode}`)}
+      {quantity.totalProductKg !== undefined && (
+        <View testID="quantity-total" style={styles.total}>
+          <Text variant="caption" color="textSecondaryOnInverse">
+            {t('quantity.total')}
           </Text>
-        ) : (
           <ResultValue
             {...formatTotal(quantity.totalProductKg, locale)}
             variant="title"
             color="accent"
           />
-        )}
-      </View>
+        </View>
+      )}
     </View>
   );
 }
@@ -67,5 +63,4 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   dose: { flexShrink: 1 },
   total: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
-  countPrompt: { maxWidth: 124, textAlign: 'right' },
 });

@@ -1,6 +1,7 @@
 import type { Locale } from '../../utils/i18n/locale';
 import { roundToDecimals } from '../../utils/roundNumber';
-import type { CalcStep, StepNote } from '../calculation/calcStep';
+import type { CalcStep, StepNote, StepUnit } from '../calculation/calcStep';
+import { formatNeed, NEED_DECIMAL_COUNT } from './formatAmounts';
 import { formatExpression, formatFormula } from './formatExpression';
 import type { FormattedValue } from './formatSoilValue';
 import { roundStep } from './roundStep';
@@ -21,19 +22,26 @@ function formatNote({ code, value = 0 }: StepNote, { t, formatInput }: Locale): 
   return t(`calculation.note.${code}`, { value: formatInput(roundToDecimals(value, 4)) });
 }
 
+function formatResult(value: number, unit: StepUnit, locale: Locale): FormattedValue {
+  // A need keeps its trailing zeros, as on the result card: 2.40 t/ha.
+  if (unit === 't/ha' && value === roundToDecimals(value, NEED_DECIMAL_COUNT)) {
+    return formatNeed(value, locale);
+  }
+  return {
+    text: locale.formatInput(value).replace('-', '−'),
+    unit: unit === 'none' ? '' : locale.t(`calculation.unit.${unit}`),
+  };
+}
+
 /** Pass a need's steps and its quantity's steps together, so that a value keeps its digits. */
 export function formatSteps(steps: readonly CalcStep[], locale: Locale): FormattedStep[] {
-  const { t, formatInput } = locale;
   return steps.map((step, index) => {
     const { operands, value } = roundStep(step, steps.slice(0, index));
     return {
-      name: t(`calculation.step.${step.label}`),
+      name: locale.t(`calculation.step.${step.label}`),
       formula: formatFormula(step, locale),
       substitution: formatExpression(step.expression, operands, locale),
-      result: {
-        text: formatInput(value).replace('-', '−'),
-        unit: step.unit === 'none' ? '' : t(`calculation.unit.${step.unit}`),
-      },
+      result: formatResult(value, step.unit, locale),
       note: step.note && formatNote(step.note, locale),
     };
   });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { calculateGypsumNeed } from '../../../src/services/gypsum/calculateGypsumNeed';
 import { gypsumNeedSchema } from '../../../src/services/gypsum/gypsumResult';

@@ -53,13 +53,7 @@ export const quantity = {
     furrowRect: 'Type the furrow’s width and depth',
     furrowTri: 'Type the furrow’s width and depth',
   },
-  countPrompt: {
-    pit: 'Add the number of pits',
-    plant: 'Add the number of plants',
-    area: 'Add the area',
-    furrowRect: 'Add the furrow length',
-    furrowTri: 'Add the furrow length',
-  },
+  countHint: 'Optional, for the total.',
   composition: 'CaO {{cao}}% · MgO {{mgo}}% · PRNT {{prnt}}%',
   save: 'Save recommendation',
 } as const;

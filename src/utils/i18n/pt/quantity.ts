@@ -48,7 +48,7 @@ export const quantity: Translation<typeof en> = {
   },
   dose: 'Dose',
   mixDose: 'Dose da mistura',
-  total: 'Total de produto',
+  total: 'Total',
   sizePrompt: {
     pit: 'Informe as três medidas da cova',
     plant: 'Informe a área da copa e a profundidade',
@@ -56,13 +56,7 @@ export const quantity: Translation<typeof en> = {
     furrowRect: 'Informe a largura e a profundidade do sulco',
     furrowTri: 'Informe a largura e a profundidade do sulco',
   },
-  countPrompt: {
-    pit: 'Informe o número de covas',
-    plant: 'Informe o número de plantas',
-    area: 'Informe a área',
-    furrowRect: 'Informe os metros de sulco',
-    furrowTri: 'Informe os metros de sulco',
-  },
+  countHint: 'Opcional, para o total.',
   composition: 'CaO {{cao}}% · MgO {{mgo}}% · PRNT {{prnt}}%',
   save: 'Salvar recomendação',
 };
