@@ -43,9 +43,9 @@ test('acceptance 9: the PDF shows the values, both IDs, the steps and the signat
   for (const expectedText of [
     'Customer Farm A',
     'Sample Talhão 4',
-    '4.06 t/ha',
-    '130 g per pit',
-    '455 kg',
+    'PRNT 85% 4.06 t/ha',
+    '40 cm pit 130 g per pit',
+    '3,500 pits 455 kg',
     'NC = max(0, T × (V2 − V1)/100) max(0, 10.3665 × (60 − 26.69)/100) 3.453 t/ha',
     'Tech B Responsible technician',
   ]) {

@@ -40,7 +40,6 @@ export const OutcomeCard = memo(function OutcomeCard({
 }: {
   recommendation: Recommendation;
 }) {
-  const styles = useStyles();
   const { need, quantities, verdict, explanation } = formatOutcome(recommendation, useLocale());
   return (
     <ResultCard hasBands>

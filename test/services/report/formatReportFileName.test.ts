@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { formatReportFileName } from '../../../src/services/report/formatReportFileName';
 import { getLocale } from '../../../src/utils/i18n/locale';

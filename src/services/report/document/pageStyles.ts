@@ -112,14 +112,13 @@ export const PAGE_STYLES = html`<style>
     flex: 1;
     flex-direction: column;
     justify-content: space-between;
+    min-width: min-content;
+    overflow-wrap: normal;
   }
   .figure strong {
     font-size: 2.7em;
     line-height: 1.2;
     letter-spacing: -0.02em;
-  }
-  .figure strong + span {
-    margin-left: 0.15em;
   }
   .verdict {
     flex: 2;

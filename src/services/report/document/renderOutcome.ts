@@ -8,7 +8,7 @@ function renderFigure({ label, value, shares }: Figure): Html {
   return html`<div class="figure">
     <p class="muted">${label}</p>
     <div>
-      <p><strong>${value.text}</strong> <span class="muted">${value.unit}</span></p>
+      <p><strong>${value.text} </strong><span class="muted">${value.unit}</span></p>
       ${shares.map((share) => html`<p>${share.name}: <b>${joinValueAndUnit(share.value)}</b></p>`)}
     </div>
   </div>`;
