@@ -12,6 +12,7 @@ test.each<[Conversion, number, string]>([
   [{ attribute: 'Ca', fromUnit: 'cmolc/dm3', toUnit: 'mg/dm3' }, 6.2, '1,240'],
   [{ attribute: 'K', fromUnit: 'mg/dm3', toUnit: 'cmolc/dm3' }, 26, '0.0665'],
   [{ attribute: 'clayPct', fromUnit: 'g/kg', toUnit: '%' }, 0, '0'],
+  [{ attribute: 'organicMatter', fromUnit: 'g/kg', toUnit: '%' }, 10.05, '1.01'],
 ])('%j shows %d as %s, to 3 significant figures', (conversion, value, expected) => {
   expect(formatConvertedValue(conversion, value, en)).toBe(expected);
 });

@@ -12,7 +12,7 @@ export const converter: Translation<typeof en> = {
   emptyResultLabel: '{{name}}: digite um valor para converter',
   multiply: 'Multiplique por {{factor}}',
   divide: 'Divida por {{factor}}',
-  rounding: 'O resultado é arredondado para 3 algarismos significativos.',
+  rounding: 'Resultado com 3 algarismos significativos.',
   densityNote:
     'Os laboratórios usam g/dm³ e g/kg como equivalentes, como se 1\u00a0dm³ de solo pesasse 1\u00a0kg.',
 };
