@@ -5,7 +5,7 @@ import { warningSchema } from '../calculation/warning';
 import type { SoilField, SubsoilAttribute } from '../soil/analysis';
 import { assessedCriterionSchema } from './criterion';
 
-export const GYPSUM_INDICATIONS = ['indicated', 'notIndicated', 'notAssessed'] as const;
+const GYPSUM_INDICATIONS = ['indicated', 'notIndicated', 'notAssessed'] as const;
 export type GypsumIndication = (typeof GYPSUM_INDICATIONS)[number];
 
 export const gypsumNeedSchema = z.object({
