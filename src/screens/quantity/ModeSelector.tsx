@@ -47,6 +47,8 @@ const useStyles = createStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
     flexGrow: 1,
+    // At most three in a row, which keeps the two furrows together on a tablet.
+    minWidth: '25%',
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
