@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from './theme/colors';
@@ -13,11 +14,16 @@ interface IconProps {
 }
 
 /** A decorative icon. The text or label beside it carries the meaning. */
-export function Icon({ icon: Glyph, size = 20, color = 'textPrimary', colorValue }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'textPrimary',
+  colorValue,
+}: IconProps) {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colorValue ?? colors[color]} strokeWidth={2} />
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSample } from '../fixtures/samples';
-import { openTab, pressButton, pressRadio, renderApp } from '../renderApp';
+import { fillField, openTab, pressButton, pressRadio, renderApp } from '../renderApp';
 
 const NEWER_SAMPLE = buildSample();
 const OLDER_SAMPLE = buildSample({
@@ -65,4 +65,18 @@ test('offers to add a sample when there is none', async () => {
   await pressButton('Add sample');
 
   expect(screen.getByLabelText('Sample code')).toBeOnTheScreen();
+});
+
+test('shows the result of what was typed on the Liming screen meanwhile', async () => {
+  await renderApp({ samples });
+  await openTab('Calculate');
+  await openTab('Samples');
+  await pressButton(/^Talhão 4/);
+  await pressButton(/^Liming/);
+  fillField('Target V2', '60');
+  await pressButton('Back');
+
+  await openTab('Calculate');
+
+  expect(screen.getByTestId('liming-result')).toHaveTextContent(/3\.45/);
 });

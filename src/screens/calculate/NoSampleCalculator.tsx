@@ -10,16 +10,16 @@ import { Text } from '../../components/Text';
 import { LIMING_FIELDS } from '../../services/liming/limingForm';
 import { TARGET_FIELDS } from '../../services/liming/limingRequest';
 import type { Calculation } from '../../services/records/recommendation';
-import { usePreferences } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { CationTargetFields } from '../liming/CationTargetFields';
 import { FieldFocusContext } from '../liming/LimingInput';
 import { TargetFields } from '../liming/TargetFields';
+import { useLimingForm } from '../liming/useLimingForm';
 import type { CalculatorLayout } from '../shared/calculation/layout';
 
 function LimingTarget() {
   const { t } = useLocale();
-  const form = usePreferences(({ limingForm }) => limingForm);
+  const form = useLimingForm();
   const { fieldProps } = useFieldFocus(LIMING_FIELDS);
   return (
     <FieldFocusContext value={fieldProps}>

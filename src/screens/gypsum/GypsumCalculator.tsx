@@ -2,6 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Scale from 'lucide-react-native/icons/scale';
 import { useState } from 'react';
 
+import { StepList } from '../../components/calculation/StepList';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -15,8 +16,8 @@ import { useLocale } from '../../utils/i18n/useLocale';
 import { CalculatorFooter } from '../shared/calculation/CalculatorFooter';
 import { CriteriaSection } from '../shared/calculation/CriteriaSection';
 import type { CalculatorLayout } from '../shared/calculation/layout';
+import { MethodInfoRow } from '../shared/calculation/MethodInfoRow';
 import { MethodList } from '../shared/calculation/MethodList';
-import { MethodReference } from '../shared/calculation/MethodReference';
 import { useSaveRecommendation } from '../shared/useSaveRecommendation';
 import { CropCycleControl } from './CropCycleControl';
 import { EstimateNotice } from './EstimateNotice';
@@ -79,7 +80,8 @@ export function GypsumCalculator({
         onSelect={(gypsumMethodId) => rememberPreferences({ gypsumMethodId })}
       />
       {calculation && <CriteriaSection criteria={calculation.need.criteria} />}
-      <MethodReference methodId={methodId} steps={calculation?.need.calcSteps} />
+      {calculation && <StepList steps={calculation.need.calcSteps} />}
+      <MethodInfoRow methodId={methodId} />
       <Card isFlush>
         <ListRow
           isDisabled

@@ -1,18 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { StepList } from '../../components/calculation/StepList';
 import { useFieldFocus } from '../../components/fields/useFieldFocus';
 import { Screen } from '../../components/screen/Screen';
 import { LIMING_FIELDS } from '../../services/liming/limingForm';
 import { LIMING_METHOD_IDS, type LimingMethodId } from '../../services/liming/limingRequest';
 import type { Sample } from '../../services/records/sample';
 import { formatLayer } from '../../services/text/formatAmounts';
-import { usePreferences } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { CalculatorFooter } from '../shared/calculation/CalculatorFooter';
 import type { CalculatorLayout } from '../shared/calculation/layout';
+import { MethodInfoRow } from '../shared/calculation/MethodInfoRow';
 import { MethodList } from '../shared/calculation/MethodList';
-import { MethodReference } from '../shared/calculation/MethodReference';
 import { useLimingFormActions } from '../shared/useLimingFormActions';
 import { useSaveRecommendation } from '../shared/useSaveRecommendation';
 import { FieldFocusContext } from './LimingInput';
@@ -20,6 +20,7 @@ import { LimingResultCard } from './LimingResultCard';
 import { LimingSummary } from './LimingSummary';
 import { MethodOptions } from './MethodOptions';
 import { TargetFields } from './TargetFields';
+import { useLimingForm } from './useLimingForm';
 import { useLimingOutcomes } from './useLimingOutcomes';
 
 /** The content of the Liming screen, which the Calculate tab shows too. */
@@ -31,7 +32,7 @@ export function LimingCalculator({
 }: CalculatorLayout & { sample: Sample }) {
   const locale = useLocale();
   const navigation = useNavigation();
-  const form = usePreferences(({ limingForm }) => limingForm);
+  const form = useLimingForm();
   const { setMethod } = useLimingFormActions();
   const { fieldProps } = useFieldFocus(LIMING_FIELDS);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
@@ -80,7 +81,8 @@ export function LimingCalculator({
           getNote={getLayerNote}
           onSelect={setMethod}
         />
-        <MethodReference methodId={methodId} steps={calculation?.need.calcSteps} />
+        {calculation && <StepList steps={calculation.need.calcSteps} />}
+        <MethodInfoRow methodId={methodId} />
       </Screen>
     </FieldFocusContext>
   );

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SelectField } from '../../components/fields/SelectField';
@@ -32,22 +33,29 @@ function EditedTargets({ crop, fields }: { crop: Crop; fields: TargetField[] }) 
   );
 }
 
+const CropField = memo(function CropField({ value }: { value: string }) {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  return (
+    <SelectField
+      label={t('liming.crop')}
+      value={value}
+      onPress={() => navigation.navigate('CropSelector')}
+      style={styles.crop}
+    />
+  );
+});
+
 /** The crop and the two inputs that most methods share. */
 export function TargetFields({ form }: { form: LimingForm }) {
   const { t, language } = useLocale();
-  const navigation = useNavigation();
   const crop = findCrop(form.cropId);
   const hasTypedTarget = TARGET_FIELDS.some((field) => form.texts[field]);
   const noCropLabel = t(hasTypedTarget ? 'crops.manualTarget.title' : 'crops.selectorTitle');
   return (
     <View>
       <InputRow>
-        <SelectField
-          label={t('liming.crop')}
-          value={crop ? getCropName(crop, language) : noCropLabel}
-          onPress={() => navigation.navigate('CropSelector')}
-          style={styles.crop}
-        />
+        <CropField value={crop ? getCropName(crop, language) : noCropLabel} />
         <LimingInput field="requiredV" label={t('liming.field.requiredV')} unit="%" />
         <LimingInput field="prnt" label={t('liming.field.prnt')} unit="%" />
       </InputRow>

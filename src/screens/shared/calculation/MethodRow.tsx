@@ -1,5 +1,5 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { Chip } from '../../../components/Chip';
@@ -72,8 +72,13 @@ export const MethodRow = memo(function MethodRow({
 }: MethodRowProps) {
   const locale = useLocale();
   const styles = useStyles();
-  const name = formatMethodName(methodId, locale);
-  const details = [formatRequiredInputs(methodId, locale), note].filter(Boolean).join(' · ');
+  const { name, details } = useMemo(
+    () => ({
+      name: formatMethodName(methodId, locale),
+      details: [formatRequiredInputs(methodId, locale), note].filter(Boolean).join(' · '),
+    }),
+    [methodId, note, locale],
+  );
   const need = needTha === undefined ? undefined : formatNeed(needTha, locale);
   return (
     <Touchable

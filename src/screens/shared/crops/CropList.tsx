@@ -41,8 +41,8 @@ export const CropList = memo(function CropList({ query, header, onSelect }: Crop
       // Each query starts at the top of its own list.
       key={query}
       sections={getSections(query, locale)}
-      initialNumToRender={12}
-      windowSize={7}
+      initialNumToRender={9}
+      windowSize={5}
       stickySectionHeadersEnabled
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -1,27 +1,18 @@
 import Info from 'lucide-react-native/icons/info';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
-import { StepList } from '../../../components/calculation/StepList';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
-import type { CalcStep } from '../../../services/calculation/calcStep';
 import type { MethodId } from '../../../services/text/formatMethod';
 import { useLocale } from '../../../utils/i18n/useLocale';
 import { MethodSheet } from './MethodSheet';
 
-interface MethodReferenceProps {
-  methodId: MethodId;
-  /** Absent while the method is blocked. */
-  steps: CalcStep[] | undefined;
-}
-
-/** The selected method's worked steps and information sheet, both on demand. */
-export function MethodReference({ methodId, steps }: MethodReferenceProps) {
+/** Opens the information sheet of a method. */
+export const MethodInfoRow = memo(function MethodInfoRow({ methodId }: { methodId: MethodId }) {
   const { t } = useLocale();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
-      {steps && <StepList steps={steps} />}
       <Card isFlush>
         <ListRow
           icon={Info}
@@ -33,4 +24,4 @@ export function MethodReference({ methodId, steps }: MethodReferenceProps) {
       {isSheetOpen && <MethodSheet methodId={methodId} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
-}
+});

@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+
+import type { LimingForm } from '../../services/liming/limingForm';
+import { useStores } from '../../store/hooks';
+
+const ignoreChanges = () => () => undefined;
+
+/**
+ * Follows the form only while the screen has the focus. The Calculate tab stays mounted under the
+ * Liming screen, and would otherwise double the work of each keystroke there.
+ */
+export function useLimingForm(): LimingForm {
+  const { store } = useStores().preferences;
+  const isFocused = useIsFocused();
+  return useSyncExternalStore(
+    isFocused ? store.subscribe : ignoreChanges,
+    () => store.getState().limingForm,
+  );
+}
