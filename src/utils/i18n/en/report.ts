@@ -81,7 +81,7 @@ export const report = {
     dose: 'Dose, {{geometry}}',
     total: 'Total for {{extent}}',
     currentV: 'Base saturation is {{currentV}}%.',
-    projectedV: 'Expected base saturation after liming: {{projectedV}}% (now {{currentV}}%).',
+    projectedV: 'Expected base saturation after liming: {{projectedV}}% (now\u00a0{{currentV}}%).',
     indication: {
       indicated: 'The 20–40 cm layer meets at least one criterion of the method.',
       notIndicated: 'The 20–40 cm layer meets no criterion of the method.',

@@ -85,7 +85,7 @@ export const report: Translation<typeof en> = {
     total: 'Total para {{extent}}',
     currentV: 'A saturação por bases é de {{currentV}}%.',
     projectedV:
-      'Saturação por bases esperada após a calagem: {{projectedV}}% (hoje {{currentV}}%).',
+      'Saturação por bases esperada após a calagem: {{projectedV}}% (hoje\u00a0{{currentV}}%).',
     indication: {
       indicated: 'A camada de 20–40 cm atende a pelo menos um critério do método.',
       notIndicated: 'A camada de 20–40 cm não atende a nenhum critério do método.',
