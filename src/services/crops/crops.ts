@@ -20,7 +20,6 @@ const CROP_GROUPS = [
   'pastureLegumes',
   'pastureGrasses',
 ] as const;
-export type CropGroup = (typeof CROP_GROUPS)[number];
 
 const cropSchema = z.object({
   id: z.string(),
