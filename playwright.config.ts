@@ -12,7 +12,8 @@ export default defineConfig({
     { name: 'accessibility', testMatch: '**/*.scenes.ts' },
   ],
   forbidOnly: Boolean(process.env.CI),
-  workers: 1,
+  fullyParallel: true,
+  workers: '50%',
   reporter: 'list',
   // The first test also waits for Metro to build the bundle, which is slow on two cores.
   timeout: 240_000,

@@ -20,6 +20,11 @@ export class PreviewApp {
     await this.page.goto('/');
     await this.page.evaluate((seed) => window.previewApi.seedData(seed), data);
     await this.setFaults(faults);
+    await this.restart();
+  }
+
+  /** Starts the app again without reloading the page, so the faults stay. */
+  async restart(): Promise<void> {
     await this.page.evaluate(() => window.previewApi.restartApp());
   }
 

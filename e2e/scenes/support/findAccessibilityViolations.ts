@@ -5,12 +5,19 @@ import { MIN_TOUCH_SIZE } from '../../../src/components/theme/metrics';
 
 const CONTROL_SELECTOR = 'input, select, [role=button], [role=radio], [role=tab], [role=checkbox]';
 
+/** `UnitSelector` lays a transparent select over its visible text, which axe checks separately. */
+function isUnseenSelectText({ id, html }: { id: string; html: string }): boolean {
+  return id === 'color-contrast' && html.startsWith('<select');
+}
+
 async function findSeriousViolations(axe: AxeBuilder): Promise<string[]> {
   // The report preview is a sandboxed frame, in which no script can run.
   const { violations } = await axe.setLegacyMode().options({ iframes: false }).analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
+    .flatMap(({ id, nodes }) => nodes.map((node) => ({ id, ...node })))
+    .filter((violation) => !isUnseenSelectText(violation))
+    .map(({ id, html, failureSummary }) => `${id}: ${html} ${failureSummary}`);
 }
 
 function findSmallTouchTargets(page: Page): Promise<string[]> {
