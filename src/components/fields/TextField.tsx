@@ -2,7 +2,7 @@ import { Field, type FieldProps } from './Field';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { useSettledError } from './useSettledError';
 
-type TextFieldProps = FieldProps &
+export type TextFieldProps = FieldProps &
   Omit<InputBoxProps, 'isInvalid'> & {
     /** For a label that repeats on the screen. */
     accessibilityLabel?: string;

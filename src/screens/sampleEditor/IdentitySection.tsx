@@ -1,73 +1,70 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { TextField } from '../../components/fields/TextField';
+import { TextField, type TextFieldProps } from '../../components/fields/TextField';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { DateField } from './DateField';
-import type { SectionProps } from './sectionProps';
+import { useEditor, useEditorState } from './editorContext';
 
-const IDENTITY_FIELDS = ['code', 'customerName', 'location', 'sampledAt', 'depthText'] as const;
-type IdentityField = (typeof IDENTITY_FIELDS)[number];
+type InputName = 'code' | 'customerName' | 'location' | 'depthText';
 
-/** A keystroke in the analysis changes `form`, but none of the fields of this section. */
-function haveSameIdentity(previous: SectionProps, next: SectionProps): boolean {
-  return IDENTITY_FIELDS.every(
-    (name) =>
-      previous.form[name] === next.form[name] && previous.errors[name] === next.errors[name],
+function useIdentityField(name: InputName | 'sampledAt') {
+  const { updateForm } = useEditor().actions;
+  const state = useEditorState(({ form, errors }) => ({ value: form[name], error: errors[name] }));
+  return {
+    ...state,
+    setValue: (value: string) => updateForm((form) => ({ ...form, [name]: value })),
+  };
+}
+
+function IdentityInput({
+  name,
+  ...props
+}: { name: InputName } & Omit<TextFieldProps, 'value' | 'onChangeText'>) {
+  const { fieldProps } = useEditor();
+  const { setValue, ...state } = useIdentityField(name);
+  return <TextField {...props} {...fieldProps[name]} {...state} onChangeText={setValue} />;
+}
+
+function SamplingDateField() {
+  const { t } = useLocale();
+  const { setValue, ...state } = useIdentityField('sampledAt');
+  return (
+    <DateField label={t('editor.sampledAt')} {...state} onChange={setValue} style={styles.date} />
   );
 }
 
-export const IdentitySection = memo(function IdentitySection({
-  form,
-  errors,
-  updateForm,
-  fieldProps,
-}: SectionProps) {
+export function IdentitySection() {
   const { t } = useLocale();
-  const setField = (name: IdentityField, text: string) =>
-    updateForm((current) => ({ ...current, [name]: text }));
-  const getInputProps = (name: Exclude<IdentityField, 'sampledAt'>) => ({
-    ...fieldProps[name],
-    value: form[name],
-    error: errors[name],
-    onChangeText: (text: string) => setField(name, text),
-  });
   return (
     <Card>
-      <TextField
+      <IdentityInput
+        name="code"
         label={t('editor.code')}
         placeholder={t('editor.codePlaceholder')}
-        {...getInputProps('code')}
       />
-      <TextField
+      <IdentityInput
+        name="customerName"
         label={t('editor.customerName')}
         placeholder={t('common.optional')}
         autoCapitalize="words"
-        {...getInputProps('customerName')}
       />
-      <TextField
+      <IdentityInput
+        name="location"
         label={t('editor.location')}
         placeholder={t('common.optional')}
         autoCapitalize="words"
-        {...getInputProps('location')}
       />
       <View style={styles.row}>
-        <DateField
-          label={t('editor.sampledAt')}
-          value={form.sampledAt}
-          error={errors.sampledAt}
-          onChange={(date) => setField('sampledAt', date)}
-          style={styles.date}
-        />
-        <TextField
+        <SamplingDateField />
+        <IdentityInput
+          name="depthText"
           label={t('editor.depth')}
           inputMode="decimal"
           unit="cm"
           style={styles.depth}
-          {...getInputProps('depthText')}
         />
       </View>
       <Text variant="caption" color="textSecondary">
@@ -75,7 +72,7 @@ export const IdentitySection = memo(function IdentitySection({
       </Text>
     </Card>
   );
-}, haveSameIdentity);
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldError } from '../../components/fields/FieldError';
@@ -11,23 +10,14 @@ import {
   type PhMethod,
 } from '../../services/soil/analysis';
 import { useLocale } from '../../utils/i18n/useLocale';
-import type { UpdateForm } from './useEditorSession';
-
-interface LabMethodFieldProps {
-  name: 'pHMethod' | 'pExtractor';
-  value: PhMethod | PExtractor | undefined;
-  error: string | undefined;
-  updateForm: UpdateForm;
-}
+import { useEditor, useEditorState } from './editorContext';
 
 /** The pH method or the P extractor. Neither has a default, because each changes the classes. */
-export const LabMethodField = memo(function LabMethodField({
-  name,
-  value,
-  error,
-  updateForm,
-}: LabMethodFieldProps) {
+export function LabMethodField({ name }: { name: 'pHMethod' | 'pExtractor' }) {
   const { t } = useLocale();
+  const { updateForm } = useEditor().actions;
+  const value = useEditorState(({ form }) => form[name]);
+  const error = useEditorState(({ errors }) => errors[name]);
   const options =
     name === 'pHMethod'
       ? PH_METHODS.map((method) => ({ value: method, label: t(`soil.pHMethod.${method}`) }))
@@ -43,6 +33,6 @@ export const LabMethodField = memo(function LabMethodField({
       {error !== undefined && <FieldError message={error} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ field: { gap: SPACING.xs } });

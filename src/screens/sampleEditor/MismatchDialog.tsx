@@ -1,12 +1,11 @@
 import { Notice } from '../../components/Notice';
 import { Dialog, type DialogAction } from '../../components/overlays/Dialog';
-import type { SampleForm } from '../../services/records/editorDraft';
 import type { UnitReview } from '../../services/sampleForm/reviewUnits';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { ComparisonTable } from './ComparisonTable';
+import { useEditorState } from './editorContext';
 
 interface MismatchDialogProps {
-  form: SampleForm;
   review: UnitReview;
   onCorrect(): void;
   onKeep(): void;
@@ -14,8 +13,9 @@ interface MismatchDialogProps {
 }
 
 /** Stops a save whose values were probably typed in a wrong unit. */
-export function MismatchDialog({ form, review, onCorrect, onKeep, onCancel }: MismatchDialogProps) {
+export function MismatchDialog({ review, onCorrect, onKeep, onCancel }: MismatchDialogProps) {
   const { t } = useLocale();
+  const typedForm = useEditorState(({ form }) => form);
   const hasCorrection = review.correctedFields.length > 0;
   const causes = review.mismatches.map(({ layer, cause }) => {
     const text = t(`editor.mismatch.cause.${cause}`);
@@ -46,7 +46,7 @@ export function MismatchDialog({ form, review, onCorrect, onKeep, onCancel }: Mi
         <ComparisonTable
           fields={review.correctedFields}
           columns={[
-            { title: t('editor.mismatch.typed'), form },
+            { title: t('editor.mismatch.typed'), form: typedForm },
             { title: t('editor.mismatch.corrected'), form: review.correctedForm },
           ]}
         />

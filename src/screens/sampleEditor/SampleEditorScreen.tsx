@@ -1,88 +1,58 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import { StyleSheet, View } from 'react-native';
+import { useMemo, useState } from 'react';
 
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
+import { useFieldFocus } from '../../components/fields/useFieldFocus';
 import { Notice } from '../../components/Notice';
-import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { Screen } from '../../components/screen/Screen';
-import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { SoilIndexStrip } from '../../components/SoilIndexStrip';
-import { SPACING } from '../../components/theme/metrics';
-import { parseLayer } from '../../services/sampleForm/entry';
-import { calculateSoilIndices } from '../../services/soil/calculateSoilIndices';
+import { getFieldName, INPUT_NAMES } from '../../services/sampleForm/formFields';
+import type { SoilField } from '../../services/soil/analysis';
+import { createEditorStore } from '../../store/createEditorStore';
+import { useStores } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
 import { AnalysisSections } from './AnalysisSections';
+import { EditorContext, useEditorState } from './editorContext';
+import { EditorFooter } from './EditorFooter';
+import { EditorHeader } from './EditorHeader';
 import { IdentitySection } from './IdentitySection';
-import { MismatchDialog } from './MismatchDialog';
+import { LiveIndices } from './LiveIndices';
 import { UnitSystemCard } from './UnitSystemCard';
-import { useSampleEditor } from './useSampleEditor';
+import { useInputReveal } from './useInputReveal';
 
-export function SampleEditorScreen({ route, navigation }: ScreenProps<'SampleEditor'>) {
+function SessionNotice() {
   const { t } = useLocale();
-  const editor = useSampleEditor(route.params?.sampleId, route.params?.focusField);
-  const { form, updateForm, isNew, isRestored, previousCode } = editor.session;
-  const sectionProps = { form, updateForm, errors: editor.errors, fieldProps: editor.fieldProps };
-  const indices = calculateSoilIndices(parseLayer(form.topsoil));
+  const isRestored = useEditorState((state) => state.isRestored);
+  const previousCode = useEditorState((state) => state.previousCode);
+  if (isRestored) return <Notice tone="info" message={t('editor.draftRestored')} />;
+  if (previousCode === undefined) return null;
+  return <Notice tone="success" message={t('editor.savedPrevious', { code: previousCode })} />;
+}
 
+function Editor({ initialField }: { initialField: SoilField | undefined }) {
+  const { revealInput, isSubsoilOpen, toggleSubsoil } = useInputReveal(initialField);
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
-          subtitle={form.code.trim()}
-          dismissal="cancel"
-        >
-          <IconButton
-            icon={ArrowLeftRight}
-            color="primary"
-            label={t('editor.openConverter')}
-            onPress={() => navigation.navigate('UnitConverter')}
-          />
-        </ScreenHeader>
-      }
-      summary={<SoilIndexStrip indices={indices} unitPrefs={form.unitPrefs} />}
-      footer={
-        <>
-          {editor.hasSaveFailed && <SaveErrorNotice />}
-          <View style={styles.actions}>
-            {editor.canAddNext && (
-              <Button
-                variant="secondary"
-                label={t('editor.saveAndAddNext')}
-                onPress={() => editor.requestSave('addNext')}
-                style={styles.secondaryAction}
-              />
-            )}
-            <Button
-              label={t('common.save')}
-              onPress={() => editor.requestSave('close')}
-              style={styles.primaryAction}
-            />
-          </View>
-        </>
-      }
+      header={<EditorHeader />}
+      summary={<LiveIndices />}
+      footer={<EditorFooter revealInput={revealInput} />}
     >
-      {isRestored && <Notice tone="info" message={t('editor.draftRestored')} />}
-      {previousCode !== undefined && (
-        <Notice tone="success" message={t('editor.savedPrevious', { code: previousCode })} />
-      )}
-      <IdentitySection {...sectionProps} />
-      <UnitSystemCard {...sectionProps} />
-      <AnalysisSections
-        {...sectionProps}
-        isSubsoilOpen={editor.isSubsoilOpen}
-        onToggleSubsoil={editor.toggleSubsoil}
-      />
-      {editor.mismatchDialogProps && <MismatchDialog {...editor.mismatchDialogProps} />}
-      {editor.discardDialog}
+      <SessionNotice />
+      <IdentitySection />
+      <UnitSystemCard />
+      <AnalysisSections isSubsoilOpen={isSubsoilOpen} onToggleSubsoil={toggleSubsoil} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: SPACING.sm },
-  secondaryAction: { flexShrink: 1 },
-  primaryAction: { flexGrow: 1 },
-});
+export function SampleEditorScreen({ route }: ScreenProps<'SampleEditor'>) {
+  const { sampleId, focusField: initialField } = route.params ?? {};
+  const stores = useStores();
+  const locale = useLocale();
+  const [editorStore] = useState(() => createEditorStore(sampleId, stores, locale));
+  const focus = useFieldFocus(INPUT_NAMES, initialField && getFieldName(initialField));
+  const editor = useMemo(() => ({ ...editorStore, ...focus }), [editorStore, focus]);
+  return (
+    <EditorContext value={editor}>
+      <Editor initialField={initialField} />
+    </EditorContext>
+  );
+}

@@ -19,20 +19,20 @@ import {
 } from '../../services/soil/units';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { ComparisonTable } from './ComparisonTable';
-import type { SectionProps } from './sectionProps';
+import { useEditor, useEditorState } from './editorContext';
 
 const OPTIONS = UNIT_SYSTEMS.map((value) => ({ value, label: getUnitLabel(value) }));
 
 interface UnitChangeDialogProps {
-  form: SampleForm;
   unitSystem: UnitSystem;
   onChoose(form: SampleForm): void;
   onCancel(): void;
 }
 
-function UnitChangeDialog({ form, unitSystem, onChoose, onCancel }: UnitChangeDialogProps) {
+function UnitChangeDialog({ unitSystem, onChoose, onCancel }: UnitChangeDialogProps) {
   const locale = useLocale();
   const { t } = locale;
+  const form = useEditorState((state) => state.form);
   const unit = getUnitLabel(unitSystem);
   const preset = UNIT_PRESETS[unitSystem];
   const keptForm = relabelUnits(form, preset, locale);
@@ -63,17 +63,19 @@ function UnitChangeDialog({ form, unitSystem, onChoose, onCancel }: UnitChangeDi
 }
 
 /** Sets all units at once, and asks what to do with the numbers that are already typed. */
-export function UnitSystemCard({ form, updateForm }: SectionProps) {
+export function UnitSystemCard() {
   const { t } = useLocale();
+  const { store, actions } = useEditor();
   const [pendingSystem, setPendingSystem] = useState<UnitSystem>();
-  const currentSystem = getUnitSystem(form.unitPrefs);
+  const currentSystem = useEditorState(({ form }) => getUnitSystem(form.unitPrefs));
 
   function applyForm(nextForm: SampleForm): void {
-    updateForm(() => nextForm);
+    actions.updateForm(() => nextForm);
     setPendingSystem(undefined);
   }
 
   function selectSystem(unitSystem: UnitSystem): void {
+    const { form } = store.getState();
     const preset = UNIT_PRESETS[unitSystem];
     if (findFieldsInOtherUnits(form, preset).length > 0) setPendingSystem(unitSystem);
     else applyForm(convertToUnits(form, preset));
@@ -91,7 +93,6 @@ export function UnitSystemCard({ form, updateForm }: SectionProps) {
       </Field>
       {pendingSystem && (
         <UnitChangeDialog
-          form={form}
           unitSystem={pendingSystem}
           onChoose={applyForm}
           onCancel={() => setPendingSystem(undefined)}
