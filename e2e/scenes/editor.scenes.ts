@@ -67,6 +67,12 @@ defineScene('editor-unit-mismatch', async (scene) => {
   await expect(scene.page.getByRole('dialog')).toBeVisible();
 });
 
+defineScene('editor-unit-ambiguous', async (scene) => {
+  await openNewSample(scene, { K: '0,8', Ca: '7', Mg: '3', HAl: '19', clayPct: '110' });
+  await getButton(scene.page, scene.t('common.save')).click();
+  await expect(scene.page.getByRole('dialog')).toBeVisible();
+});
+
 defineScene('editor-al-above-acidity', async (scene) => {
   await openNewSample(scene, { Al: '1,4', HAl: '1,1' });
   await getButton(scene.page, scene.t('common.save')).click();

@@ -57,6 +57,33 @@ test('saves the corrected values of a unit mismatch in one tap', async () => {
   expect((await waitForSavedSample(services)).analysis).toEqual({ HAl: 3.8 });
 });
 
+test('asks for the unit of the lab sheet when the numbers fit both', async () => {
+  const services = await openNewSample();
+  fillField('Calcium', '7');
+  fillField('Magnesium', '3');
+  fillField('Potential acidity', '19');
+  fillField('Clay', '110');
+  await pressButton('Save');
+
+  await pressButton('It is in mmolc/dm³');
+
+  expect((await waitForSavedSample(services)).analysis).toEqual({
+    Ca: 0.7,
+    Mg: 0.3,
+    HAl: 1.9,
+    clayPct: 11,
+  });
+});
+
+test('keeps the form while the converter is open', async () => {
+  await openNewSample();
+
+  await pressButton('Unit converter');
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Sample code')).toHaveDisplayValue('A1');
+});
+
 test('shows the range error of a mismatch that is kept as typed', async () => {
   await openNewSample();
   fillField('Clay', '540');

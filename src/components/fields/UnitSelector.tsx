@@ -38,8 +38,8 @@ export function UnitSelector<Value extends string>({
   const hasChoice = options.length > 1;
   const closeSheet = () => setIsSheetOpen(false);
 
-  const face = (
-    <View aria-hidden={hasChoice} style={styles.face}>
+  const selectedUnit = (
+    <View aria-hidden={hasChoice} style={styles.selectedUnit}>
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
         {selectedLabel}
       </Text>
@@ -52,7 +52,7 @@ export function UnitSelector<Value extends string>({
     children: options.map((option) => <Picker.Item key={option.value} {...option} />),
   };
 
-  if (!hasChoice) return <View style={[styles.selector, style]}>{face}</View>;
+  if (!hasChoice) return <View style={[styles.selector, style]}>{selectedUnit}</View>;
   // On iOS the picker is a tall wheel, so it opens in a sheet.
   if (Platform.OS === 'ios') {
     return (
@@ -64,7 +64,7 @@ export function UnitSelector<Value extends string>({
           onPress={() => setIsSheetOpen(true)}
           style={[styles.selector, style]}
         >
-          {face}
+          {selectedUnit}
         </Touchable>
         {isSheetOpen && (
           <Sheet
@@ -80,7 +80,7 @@ export function UnitSelector<Value extends string>({
   }
   return (
     <View style={[styles.selector, style]}>
-      {face}
+      {selectedUnit}
       <Picker accessibilityLabel={label} mode="dropdown" style={styles.dropdown} {...pickerProps} />
     </View>
   );
@@ -94,7 +94,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.background,
   },
-  face: {
+  selectedUnit: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -102,7 +102,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.sm,
   },
   wheelItem: { color: colors.textPrimary, fontFamily: FONTS.regular },
-  // The system's dropdown cannot be styled, so it lies unseen over the face and takes the tap.
+  // The system's dropdown cannot be styled, so it lies unseen over the label and takes the tap.
   // Its opacity is above 0 because TalkBack skips fully transparent views.
   dropdown: { ...StyleSheet.absoluteFill, width: '100%', height: '100%', opacity: 0.01 },
 }));

@@ -43,7 +43,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(TabBarHeightContext);
-  const [dockHeight, setDockHeight] = useState(0);
+  const [stickyAreaHeight, setStickyAreaHeight] = useState(0);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
 
   return (
@@ -52,7 +52,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
-          bottomOffset={dockHeight + FOCUSED_FIELD_CLEARANCE}
+          bottomOffset={stickyAreaHeight + FOCUSED_FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           contentContainerStyle={styles.scrollContent}
@@ -65,7 +65,7 @@ export function Screen({
       )}
       <KeyboardStickyView
         offset={{ opened: tabBarHeight ?? bottomInset }}
-        onLayout={(event) => setDockHeight(event.nativeEvent.layout.height)}
+        onLayout={(event) => setStickyAreaHeight(event.nativeEvent.layout.height)}
       >
         {summary ? (
           <View style={styles.summary}>

@@ -1,56 +1,78 @@
 import { Notice } from '../../components/Notice';
 import { Dialog, type DialogAction } from '../../components/overlays/Dialog';
-import type { UnitReview } from '../../services/sampleForm/reviewUnits';
+import { SOIL_FIELDS } from '../../services/sampleForm/formFields';
+import type { Reading, UnitReview } from '../../services/sampleForm/reviewUnits';
+import { getUnitLabel } from '../../services/soil/units';
+import type { Locale } from '../../utils/i18n/locale';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { ComparisonTable } from './ComparisonTable';
 import { useEditorState } from './editorContext';
 
+function formatCauses({ mismatches }: UnitReview, { t }: Locale): string {
+  const bullet = mismatches.length > 1 ? '• ' : '';
+  return mismatches
+    .map(({ layer, cause }) => {
+      const text = t(`editor.mismatch.cause.${cause}`);
+      return (
+        bullet + (layer === 'subsoil' ? t('editor.mismatch.inSubsoil', { cause: text }) : text)
+      );
+    })
+    .join('\n');
+}
+
 interface MismatchDialogProps {
   review: UnitReview;
-  onCorrect(): void;
+  onChoose(reading: Reading): void;
   onKeep(): void;
   onCancel(): void;
 }
 
 /** Stops a save whose values were probably typed in a wrong unit. */
-export function MismatchDialog({ review, onCorrect, onKeep, onCancel }: MismatchDialogProps) {
-  const { t } = useLocale();
+export function MismatchDialog({ review, onChoose, onKeep, onCancel }: MismatchDialogProps) {
+  const locale = useLocale();
+  const { t } = locale;
   const typedForm = useEditorState(({ form }) => form);
-  const hasCorrection = review.correctedFields.length > 0;
-  const causes = review.mismatches.map(({ layer, cause }) => {
-    const text = t(`editor.mismatch.cause.${cause}`);
-    return layer === 'subsoil' ? t('editor.mismatch.inSubsoil', { cause: text }) : text;
-  });
-  const correctAction: DialogAction = {
-    label: t('editor.mismatch.saveCorrected'),
-    onPress: onCorrect,
-  };
-  const keepAction: DialogAction = {
-    label: t('editor.mismatch.saveAsTyped'),
-    variant: 'secondary',
-    onPress: onKeep,
-  };
+  const { readings } = review;
+  const isAmbiguous = readings.length > 1;
+  const getSystemLabel = ({ sheetSystem }: Reading) =>
+    sheetSystem ? getUnitLabel(sheetSystem) : '';
+
+  // Neither of two readings is the primary action, so that neither is taken by habit.
+  const actions = readings.map((reading): DialogAction => ({
+    label: isAmbiguous
+      ? t('editor.mismatch.sheetIsIn', { unit: getSystemLabel(reading) })
+      : t('editor.mismatch.saveCorrected'),
+    variant: isAmbiguous ? 'secondary' : 'primary',
+    onPress: () => onChoose(reading),
+  }));
+  if (readings.every(({ changedFields }) => changedFields.length > 0)) {
+    actions.push({
+      label: t('editor.mismatch.saveAsTyped'),
+      variant: isAmbiguous ? 'plain' : 'secondary',
+      onPress: onKeep,
+    });
+  }
+
+  const columns = isAmbiguous
+    ? readings.map((reading) => ({ title: getSystemLabel(reading), form: reading.form }))
+    : readings.flatMap(({ form }) => [
+        { title: t('editor.mismatch.typed'), form: typedForm },
+        { title: t('editor.mismatch.corrected'), form },
+      ]);
+  const fields = SOIL_FIELDS.filter((field) =>
+    readings.some(({ changedFields }) => changedFields.includes(field)),
+  );
+
   return (
     <Dialog
       title={t('editor.mismatch.title')}
-      message={t('editor.mismatch.message')}
-      actions={hasCorrection ? [correctAction, keepAction] : [keepAction]}
+      message={t(isAmbiguous ? 'editor.mismatch.askSheetUnit' : 'editor.mismatch.message')}
+      actions={actions}
       cancelLabel={t('editor.mismatch.review')}
       onCancel={onCancel}
     >
-      <Notice
-        tone="warning"
-        message={causes.map((cause) => (causes.length > 1 ? `• ${cause}` : cause)).join('\n')}
-      />
-      {hasCorrection && (
-        <ComparisonTable
-          fields={review.correctedFields}
-          columns={[
-            { title: t('editor.mismatch.typed'), form: typedForm },
-            { title: t('editor.mismatch.corrected'), form: review.correctedForm },
-          ]}
-        />
-      )}
+      <Notice tone="warning" message={formatCauses(review, locale)} />
+      {fields.length > 0 && <ComparisonTable fields={fields} columns={columns} />}
     </Dialog>
   );
 }

@@ -9,7 +9,7 @@ import { createEditorStore } from '../../store/createEditorStore';
 import { useStores } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
-import { AnalysisSections } from './AnalysisSections';
+import { AnalysisFields } from './AnalysisFields';
 import { EditorContext, useEditorState } from './editorContext';
 import { EditorFooter } from './EditorFooter';
 import { EditorHeader } from './EditorHeader';
@@ -38,7 +38,7 @@ function Editor({ initialField }: { initialField: SoilField | undefined }) {
       <SessionNotice />
       <IdentitySection />
       <UnitSystemCard />
-      <AnalysisSections isSubsoilOpen={isSubsoilOpen} onToggleSubsoil={toggleSubsoil} />
+      <AnalysisFields isSubsoilOpen={isSubsoilOpen} onToggleSubsoil={toggleSubsoil} />
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ import {
 } from '../../services/sampleForm/editSampleForm';
 import {
   getUnitLabel,
-  getUnitSystem,
+  SYSTEM_CATIONS,
   UNIT_PRESETS,
   UNIT_SYSTEMS,
   type UnitSystem,
@@ -30,12 +30,11 @@ interface UnitChangeDialogProps {
 }
 
 function UnitChangeDialog({ unitSystem, onChoose, onCancel }: UnitChangeDialogProps) {
-  const locale = useLocale();
-  const { t } = locale;
+  const { t } = useLocale();
   const form = useEditorState((state) => state.form);
   const unit = getUnitLabel(unitSystem);
   const preset = UNIT_PRESETS[unitSystem];
-  const keptForm = relabelUnits(form, preset, locale);
+  const keptForm = relabelUnits(form, preset);
   const convertedForm = convertToUnits(form, preset);
   return (
     <Dialog
@@ -67,7 +66,9 @@ export function UnitSystemCard() {
   const { t } = useLocale();
   const { store, actions } = useEditor();
   const [pendingSystem, setPendingSystem] = useState<UnitSystem>();
-  const currentSystem = useEditorState(({ form }) => getUnitSystem(form.unitPrefs));
+  const currentSystem = useEditorState(({ form: { unitPrefs } }) =>
+    UNIT_SYSTEMS.find((system) => SYSTEM_CATIONS.every((cation) => unitPrefs[cation] === system)),
+  );
 
   function applyForm(nextForm: SampleForm): void {
     actions.updateForm(() => nextForm);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { INPUT_NAMES, type InputName } from '../../services/sampleForm/formFields';
-import { reviewUnits, type UnitReview } from '../../services/sampleForm/reviewUnits';
+import { reviewUnits, type Reading, type UnitReview } from '../../services/sampleForm/reviewUnits';
 import {
   readSampleValues,
   type FormErrors,
@@ -39,7 +39,10 @@ export function useSaveFlow(revealInput: (name: InputName) => void) {
   const { saveSample } = useSampleActions();
   const { rememberPreferences } = usePreferenceActions();
   const { discardDialog, allowLeaving } = useDiscardGuard(hasChanges, actions.clearDraft);
-  const [unitStop, setUnitStop] = useState<{ review: UnitReview; afterSave: AfterSave }>();
+  const [pendingReview, setPendingReview] = useState<{
+    review: UnitReview;
+    afterSave: AfterSave;
+  }>();
 
   const saving = useAsyncAction(async (values: SampleValues, afterSave: AfterSave) => {
     const now = new Date().toISOString();
@@ -57,7 +60,7 @@ export function useSaveFlow(revealInput: (name: InputName) => void) {
   });
 
   function saveIfValid(afterSave: AfterSave): void {
-    setUnitStop(undefined);
+    setPendingReview(undefined);
     const values = readSampleValues(store.getState().form, locale);
     if (values) {
       void saving.runAction(values, afterSave);
@@ -67,30 +70,32 @@ export function useSaveFlow(revealInput: (name: InputName) => void) {
     revealInput(findFirstInvalidInput(store.getState().errors) ?? 'code');
   }
 
-  /** The unit check comes before range errors, because a wrong unit is often their cause. */
-  function checkUnitsAndSave(afterSave: AfterSave): void {
-    const review = reviewUnits(store.getState().form, locale);
-    if (review.mismatches.length > 0) setUnitStop({ review, afterSave });
+  function requestSave(afterSave: AfterSave): void {
+    // The second tap of a double tap on "Save and add next" finds the next, untouched form.
+    if (!hasChanges && afterSave === 'addNext' && store.getState().previousCode) return;
+    if (!hasChanges && !isNew) {
+      actions.clearDraft();
+      navigation.goBack();
+      return;
+    }
+    // The unit check comes before range errors, because a wrong unit is often their cause.
+    const review = reviewUnits(store.getState().form);
+    if (review.mismatches.length > 0) setPendingReview({ review, afterSave });
     else saveIfValid(afterSave);
   }
 
-  function requestSave(afterSave: AfterSave): void {
-    if (isNew || hasChanges) {
-      checkUnitsAndSave(afterSave);
-    } else {
-      actions.clearDraft();
-      navigation.goBack();
-    }
-  }
-
-  const mismatchDialogProps = unitStop && {
-    review: unitStop.review,
-    onCorrect() {
-      actions.updateForm(() => unitStop.review.correctedForm);
-      checkUnitsAndSave(unitStop.afterSave);
+  const mismatchDialogProps = pendingReview && {
+    review: pendingReview.review,
+    onChoose({ form, changedFields }: Reading) {
+      actions.updateForm(() => form);
+      // A low CEC is no longer in doubt once the user has named the unit of the lab sheet.
+      const review = reviewUnits(form);
+      const hasOtherCause = review.mismatches.some(({ cause }) => cause !== 'cationsTooLow');
+      if (hasOtherCause && changedFields.length > 0) setPendingReview({ ...pendingReview, review });
+      else saveIfValid(pendingReview.afterSave);
     },
-    onKeep: () => saveIfValid(unitStop.afterSave),
-    onCancel: () => setUnitStop(undefined),
+    onKeep: () => saveIfValid(pendingReview.afterSave),
+    onCancel: () => setPendingReview(undefined),
   };
 
   return { requestSave, hasFailed: saving.hasFailed, mismatchDialogProps, discardDialog };

@@ -1,11 +1,11 @@
 import type { Formatters } from '../../utils/i18n/createFormatters';
 import type { Entry, SampleForm } from '../records/editorDraft';
 import type { SoilField } from '../soil/analysis';
-import type { UnitPrefs } from '../soil/units';
+import type { Unit, UnitPrefs } from '../soil/units';
 import { formatEntry, getDisplayUnit } from './entry';
 import { SOIL_FIELDS } from './formFields';
 
-export function setEntry(
+function setEntry(
   form: SampleForm,
   { layer, attribute }: SoilField,
   entry: Entry | undefined,
@@ -18,18 +18,27 @@ export function setEntryText(form: SampleForm, field: SoilField, text: string): 
   return setEntry(form, field, text === '' ? undefined : { text, unit });
 }
 
+/** Keeps the number as it was typed and gives it another unit, so its value changes. */
+export function relabelEntry(
+  form: SampleForm,
+  field: SoilField,
+  unit: Unit | undefined,
+): SampleForm {
+  const entry = form[field.layer][field.attribute];
+  return setEntry(form, field, entry && { text: entry.text, unit });
+}
+
 /** Changes the displayed units. Every value stays the same, so its number is converted. */
 export function convertToUnits(form: SampleForm, unitPrefs: Partial<UnitPrefs>): SampleForm {
   return { ...form, unitPrefs: { ...form.unitPrefs, ...unitPrefs } };
 }
 
-/** Returns the filled fields whose unit differs from the one in `unitPrefs`. */
+/** Returns the fields that were typed in another unit than the one in `unitPrefs`. */
 export function findFieldsInOtherUnits(form: SampleForm, unitPrefs: UnitPrefs): SoilField[] {
-  return SOIL_FIELDS.filter(
-    ({ layer, attribute }) =>
-      form[layer][attribute] !== undefined &&
-      getDisplayUnit(attribute, form.unitPrefs) !== getDisplayUnit(attribute, unitPrefs),
-  );
+  return SOIL_FIELDS.filter(({ layer, attribute }) => {
+    const entry = form[layer][attribute];
+    return entry && entry.unit !== getDisplayUnit(attribute, unitPrefs);
+  });
 }
 
 export function getEntryText(
@@ -41,14 +50,10 @@ export function getEntryText(
   return formatEntry(attribute, form[layer][attribute], displayUnit, formatters);
 }
 
-/** Changes the units and keeps every displayed number, so its value changes. */
-export function relabelUnits(
-  form: SampleForm,
-  unitPrefs: UnitPrefs,
-  formatters: Formatters,
-): SampleForm {
+/** Changes the units and keeps every number as it was typed. */
+export function relabelUnits(form: SampleForm, unitPrefs: UnitPrefs): SampleForm {
   return findFieldsInOtherUnits(form, unitPrefs).reduce(
-    (nextForm, field) => setEntryText(nextForm, field, getEntryText(form, field, formatters)),
+    (nextForm, field) => relabelEntry(nextForm, field, getDisplayUnit(field.attribute, unitPrefs)),
     convertToUnits(form, unitPrefs),
   );
 }

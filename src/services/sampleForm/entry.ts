@@ -4,23 +4,13 @@ import type { ParseResult } from '../../utils/parseResult';
 import { removeFloatNoise, roundToSignificantDigits } from '../../utils/roundNumber';
 import type { Entry, LayerEntries } from '../records/editorDraft';
 import { SOIL_ATTRIBUTES, type SoilAnalysis, type SoilAttribute } from '../soil/analysis';
-import { convertUnit } from '../soil/convertUnit';
+import { convertFromCanonical, convertToCanonical } from '../soil/convertUnit';
 import { reachesThousands } from '../soil/measurementLimits';
-import { CANONICAL_UNITS, type Unit, type UnitPrefs } from '../soil/units';
+import type { Unit, UnitPrefs } from '../soil/units';
 import { CONVERTED_DIGIT_COUNT } from '../text/formatSoilValue';
 
 export function getDisplayUnit(attribute: SoilAttribute, unitPrefs: UnitPrefs): Unit | undefined {
   return attribute === 'pH' ? undefined : unitPrefs[attribute];
-}
-
-export function convertFromCanonical(attribute: SoilAttribute, value: number, toUnit?: Unit) {
-  if (attribute === 'pH' || !toUnit) return value;
-  return convertUnit({ attribute, value, fromUnit: CANONICAL_UNITS[attribute], toUnit });
-}
-
-function convertToCanonical(attribute: SoilAttribute, value: number, fromUnit?: Unit) {
-  if (attribute === 'pH' || !fromUnit) return value;
-  return convertUnit({ attribute, value, fromUnit, toUnit: CANONICAL_UNITS[attribute] });
 }
 
 /** Returns the entry that shows a canonical `value` in `unit`, at full precision. */

@@ -1,6 +1,6 @@
 import { SOIL_ATTRIBUTES, SUBSOIL_ATTRIBUTES, type SoilField } from '../soil/analysis';
 
-export type SoilFieldName = `${SoilField['layer']}.${SoilField['attribute']}`;
+type SoilFieldName = `${SoilField['layer']}.${SoilField['attribute']}`;
 
 export const SOIL_FIELDS: readonly SoilField[] = [
   ...SOIL_ATTRIBUTES.map((attribute) => ({ layer: 'topsoil' as const, attribute })),

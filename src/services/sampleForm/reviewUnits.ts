@@ -1,75 +1,119 @@
 import { createRecord } from '../../utils/createRecord';
-import type { Formatters } from '../../utils/i18n/createFormatters';
-import { removeFloatNoise } from '../../utils/roundNumber';
-import type { SampleForm } from '../records/editorDraft';
+import type { LayerEntries, SampleForm } from '../records/editorDraft';
 import type { SoilField } from '../soil/analysis';
-import { findUnitMismatches, type UnitMismatch } from '../soil/findUnitMismatches';
-import { applyUnitCorrection, type UnitCorrection } from '../soil/unitCorrection';
-import { UNIT_ATTRIBUTES } from '../soil/units';
-import { convertToUnits, setEntry } from './editSampleForm';
-import { createEntry, parseEntry, parseLayer } from './entry';
+import {
+  findUnitMismatches,
+  PLAUSIBLE_BOUNDS,
+  type UnitMismatch,
+} from '../soil/findUnitMismatches';
+import {
+  SYSTEM_CATIONS,
+  UNIT_ATTRIBUTES,
+  UNIT_PRESETS,
+  UNIT_SYSTEMS,
+  type UnitSystem,
+} from '../soil/units';
+import { convertToUnits, relabelEntry } from './editSampleForm';
+import { parseLayer } from './entry';
 import { SOIL_FIELDS } from './formFields';
+import { getOtherSystem, getTypedNumber, inferLayerUnits } from './inferLayerUnits';
 
 type Layer = SoilField['layer'];
+const LAYERS = ['topsoil', 'subsoil'] as const;
+
+/** From this sum of typed cations up to 30, a rich soil in cmolc reads like a sandy one in mmolc. */
+const MIN_AMBIGUOUS_SUM = 15;
+
+/** One way to read the typed numbers. */
+export interface Reading {
+  /** The system of the lab sheet, when the reading depends on it. */
+  sheetSystem: UnitSystem | undefined;
+  form: SampleForm;
+  changedFields: SoilField[];
+}
 
 export interface UnitReview {
-  mismatches: { layer: Layer; cause: UnitMismatch['cause'] }[];
-  /** Empty when there is no correction to offer. */
-  correctedFields: SoilField[];
-  correctedForm: SampleForm;
+  mismatches: (UnitMismatch & { layer: Layer })[];
+  /** One correction, none, or one for each system when only the lab sheet can tell which is right. */
+  readings: Reading[];
 }
 
-function getTypedUnits(form: SampleForm, layer: Layer) {
-  return createRecord(
-    UNIT_ATTRIBUTES,
-    (attribute) => form[layer][attribute]?.unit ?? form.unitPrefs[attribute],
-  );
+function findCauses(form: SampleForm, layer: Layer) {
+  const typedUnits = createRecord(UNIT_ATTRIBUTES, (attribute) => form[layer][attribute]?.unit);
+  return findUnitMismatches(parseLayer(form[layer]), typedUnits).map(({ cause }) => cause);
 }
 
-function findLayerMismatches(form: SampleForm, layer: Layer) {
-  const mismatches = findUnitMismatches(parseLayer(form[layer]), getTypedUnits(form, layer));
-  return mismatches.map((mismatch) => ({ ...mismatch, layer }));
+function sumTypedCations({ Ca, Mg, HAl }: LayerEntries): number {
+  return [Ca, Mg, HAl]
+    .filter((entry) => entry?.unit !== 'mg/dm3')
+    .reduce((sum, entry) => sum + getTypedNumber(entry), 0);
 }
 
-function findCorrection(
-  form: SampleForm,
-  field: SoilField,
-  mismatches: ReturnType<typeof findLayerMismatches>,
-): UnitCorrection | undefined {
-  const findInLayer = (layer: Layer) =>
-    mismatches
-      .filter((mismatch) => mismatch.layer === layer)
-      .flatMap((mismatch) => mismatch.corrections)
-      .find(({ attribute }) => attribute === field.attribute);
-  // Both layers come from one lab sheet. A poor subsoil can look plausible in the wrong unit, so
-  // it follows the correction of the topsoil when both were typed in the same unit.
-  const isTypedAlike = form.topsoil[field.attribute]?.unit === form.subsoil[field.attribute]?.unit;
-  return findInLayer(field.layer) ?? (isTypedAlike ? findInLayer('topsoil') : undefined);
-}
-
-/** Checks both layers for probable unit mistakes, and builds the form that corrects them. */
-export function reviewUnits(form: SampleForm, formatters: Formatters): UnitReview {
-  const mismatches = [
-    ...findLayerMismatches(form, 'topsoil'),
-    ...findLayerMismatches(form, 'subsoil'),
-  ];
-  const correctedFields: SoilField[] = [];
-  let correctedForm = form;
-  for (const field of SOIL_FIELDS) {
-    const correction = findCorrection(form, field, mismatches);
-    const result = parseEntry(field.attribute, form[field.layer][field.attribute]);
-    if (!correction || result.status !== 'valid') continue;
-
-    const { attribute, intendedUnit } = correction;
-    const value = removeFloatNoise(applyUnitCorrection(result.value, correction));
-    correctedFields.push(field);
-    correctedForm = setEntry(
-      correctedForm,
-      field,
-      createEntry(attribute, value, intendedUnit, formatters),
-    );
-    if (field.layer === 'topsoil')
-      correctedForm = convertToUnits(correctedForm, { [attribute]: intendedUnit });
+/** Returns the systems in which a layer's sheet can be, or none when its cations are not in doubt. */
+function findSheetSystems(form: SampleForm, layer: Layer): readonly UnitSystem[] {
+  const causes = findCauses(form, layer);
+  const typedSum = sumTypedCations(form[layer]);
+  const { maxCationSum } = PLAUSIBLE_BOUNDS;
+  if (typedSum > maxCationSum) {
+    return causes.includes('cationsTooHigh') && typedSum <= 10 * maxCationSum ? ['mmolc/dm3'] : [];
   }
-  return { mismatches, correctedFields, correctedForm };
+  if (typedSum < MIN_AMBIGUOUS_SUM) return causes.includes('cationsTooLow') ? ['cmolc/dm3'] : [];
+  return causes.some((cause) => cause !== 'alAboveHAl') ? UNIT_SYSTEMS : [];
+}
+
+/** Returns `system` when some cation of the layer was typed in the other one. */
+function getNewSystem(entries: LayerEntries, system: UnitSystem | undefined) {
+  const isChanged =
+    system && SYSTEM_CATIONS.some((cation) => entries[cation]?.unit === getOtherSystem(system));
+  return isChanged ? system : undefined;
+}
+
+function buildReading(form: SampleForm, sheetSystem: UnitSystem | undefined): Reading {
+  // A subsoil is poor enough to pass for either system, so it follows the sheet of its topsoil.
+  const isSubsoilTooHigh = findCauses(form, 'subsoil').includes('cationsTooHigh');
+  const newSystems = {
+    topsoil: getNewSystem(form.topsoil, sheetSystem),
+    subsoil: getNewSystem(
+      form.subsoil,
+      isSubsoilTooHigh ? findSheetSystems(form, 'subsoil')[0] : sheetSystem,
+    ),
+  };
+  const inferredUnits = createRecord(LAYERS, (layer) =>
+    inferLayerUnits(form[layer], findCauses(form, layer), newSystems[layer]),
+  );
+
+  const changedFields: SoilField[] = [];
+  let nextForm = form;
+  for (const field of SOIL_FIELDS) {
+    const { layer, attribute } = field;
+    if (attribute === 'pH') continue;
+    const entry = form[layer][attribute];
+    const unit = inferredUnits[layer][attribute];
+    if (entry && unit && unit !== entry.unit) {
+      changedFields.push(field);
+      nextForm = relabelEntry(nextForm, field, unit);
+      if (layer === 'topsoil') nextForm = convertToUnits(nextForm, { [attribute]: unit });
+    } else if (!entry && layer === 'topsoil' && newSystems.topsoil) {
+      nextForm = convertToUnits(nextForm, {
+        [attribute]: UNIT_PRESETS[newSystems.topsoil][attribute],
+      });
+    }
+  }
+  return { sheetSystem, form: nextForm, changedFields };
+}
+
+/** Checks both layers for probable unit mistakes, and builds the forms that correct them. */
+export function reviewUnits(form: SampleForm): UnitReview {
+  const mismatches = LAYERS.flatMap((layer) =>
+    findCauses(form, layer).map((cause) => ({ layer, cause })),
+  );
+  const sheetSystems = findSheetSystems(
+    form,
+    sumTypedCations(form.topsoil) > 0 ? 'topsoil' : 'subsoil',
+  );
+  if (sheetSystems.length > 1) {
+    return { mismatches, readings: sheetSystems.map((system) => buildReading(form, system)) };
+  }
+  const reading = buildReading(form, sheetSystems[0]);
+  return { mismatches, readings: reading.changedFields.length > 0 ? [reading] : [] };
 }

@@ -9,9 +9,10 @@ import type { Sample } from '../records/sample';
 import { MAX_TEXT_LENGTHS } from '../records/textLimits';
 import type { SoilAnalysis, SoilField } from '../soil/analysis';
 import { calculateSoilIndices } from '../soil/calculateSoilIndices';
+import { convertFromCanonical } from '../soil/convertUnit';
 import { MEASUREMENT_LIMITS, SAMPLE_DEPTH_RULE } from '../soil/measurementLimits';
 import { getUnitLabel } from '../soil/units';
-import { convertFromCanonical, getDisplayUnit, parseEntry, parseLayer } from './entry';
+import { getDisplayUnit, parseEntry, parseLayer } from './entry';
 import { getFieldName, SOIL_FIELDS, type InputName } from './formFields';
 
 const LIMIT_DIGIT_COUNT = 4;

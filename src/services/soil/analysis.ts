@@ -44,4 +44,3 @@ export type SoilAnalysis = z.infer<typeof soilAnalysisSchema>;
 export const subsoilAnalysisSchema = z.object(
   createRecord(SUBSOIL_ATTRIBUTES, createMeasurementSchema),
 );
-export type SubsoilAnalysis = z.infer<typeof subsoilAnalysisSchema>;

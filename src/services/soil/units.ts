@@ -58,6 +58,9 @@ export const CANONICAL_UNITS: UnitPrefs = {
 export const UNIT_SYSTEMS = ['cmolc/dm3', 'mmolc/dm3'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
+/** The cations that a lab sheet prints in the unit of its system. K can be in mg/dm³ instead. */
+export const SYSTEM_CATIONS = ['Ca', 'Mg', 'Al', 'HAl'] as const;
+
 /** The two sets of units that Brazilian labs print, named by the unit of their cations. */
 export const UNIT_PRESETS: Record<UnitSystem, UnitPrefs> = {
   'cmolc/dm3': CANONICAL_UNITS,

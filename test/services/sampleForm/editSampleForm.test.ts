@@ -50,7 +50,7 @@ test('no sequence of unit changes alters a value', () => {
 test('keeping the numbers changes the values of both layers', () => {
   const typedForm = typeForm({ topsoil: { Ca: '21' }, subsoil: { Ca: '4' } });
 
-  const form = relabelUnits(typedForm, UNIT_PRESETS['mmolc/dm3'], locale);
+  const form = relabelUnits(typedForm, UNIT_PRESETS['mmolc/dm3']);
 
   expect([parseLayer(form.topsoil).Ca, parseLayer(form.subsoil).Ca]).toEqual([2.1, 0.4]);
 });
@@ -86,4 +86,10 @@ test('the next form keeps what samples of one lab report share', () => {
   const form = createNextForm(typeForm({ ...shared, units, topsoil: { Ca: '21' } }));
 
   expect(form).toEqual(typeForm({ ...shared, units, code: '' }));
+});
+
+test('keeping the numbers takes the typed number of a field that was converted since', () => {
+  const converted = convertToUnits(typeForm({ topsoil: { Ca: '21' } }), { Ca: 'mmolc/dm3' });
+
+  expect(parseLayer(relabelUnits(converted, UNIT_PRESETS['mmolc/dm3']).topsoil).Ca).toBe(2.1);
 });

@@ -2,15 +2,19 @@ import { convertToUnits, relabelUnits } from '../../../src/services/sampleForm/e
 import { parseLayer } from '../../../src/services/sampleForm/entry';
 import { reviewUnits } from '../../../src/services/sampleForm/reviewUnits';
 import { UNIT_PRESETS } from '../../../src/services/soil/units';
-import { getLocale } from '../../../src/utils/i18n/locale';
 import { CMOLC_SAMPLES, LAB_SAMPLES, MMOLC_SAMPLES } from '../../fixtures/labSamples';
 import { typeForm } from '../../fixtures/typeForm';
 
-const locale = getLocale('en');
 const MMOLC = UNIT_PRESETS['mmolc/dm3'];
 
 function getCorrectedLayer(form, layer = 'topsoil') {
-  return parseLayer(reviewUnits(form, locale).correctedForm[layer]);
+  const { readings } = reviewUnits(form);
+  expect(readings.length).toBeLessThan(2);
+  return parseLayer((readings[0]?.form ?? form)[layer]);
+}
+
+function getReading(form, system) {
+  return reviewUnits(form).readings.find(({ sheetSystem }) => sheetSystem === system);
 }
 
 function getTrueAnalysis({ texts, units }) {
@@ -18,7 +22,7 @@ function getTrueAnalysis({ texts, units }) {
 }
 
 test.each(LAB_SAMPLES)('$id, typed in its own units, passes', ({ texts, units }) => {
-  expect(reviewUnits(typeForm({ topsoil: texts, units }), locale).mismatches).toEqual([]);
+  expect(reviewUnits(typeForm({ topsoil: texts, units })).mismatches).toEqual([]);
 });
 
 test.each(LAB_SAMPLES)(
@@ -36,13 +40,13 @@ describe.each(MMOLC_SAMPLES)('$id, typed into the cmolc fields', (sample) => {
   });
 
   test('passes after switching to mmolc and keeping the numbers', () => {
-    expect(reviewUnits(relabelUnits(form, MMOLC, locale), locale).mismatches).toEqual([]);
+    expect(reviewUnits(relabelUnits(form, MMOLC)).mismatches).toEqual([]);
   });
 
   test('is stopped in the subsoil too', () => {
     const { K, Ca, Mg, Al, HAl } = sample.texts;
 
-    const { mismatches } = reviewUnits(typeForm({ subsoil: { K, Ca, Mg, Al, HAl } }), locale);
+    const { mismatches } = reviewUnits(typeForm({ subsoil: { K, Ca, Mg, Al, HAl } }));
 
     expect(mismatches[0]).toMatchObject({ layer: 'subsoil', cause: 'cationsTooHigh' });
   });
@@ -53,9 +57,9 @@ test.each(CMOLC_SAMPLES)(
   (sample) => {
     const { K, Ca, Mg, Al, HAl } = getTrueAnalysis(sample);
 
-    const corrected = getCorrectedLayer(typeForm({ topsoil: sample.texts, units: MMOLC }));
+    const { form } = getReading(typeForm({ topsoil: sample.texts, units: MMOLC }), 'cmolc/dm3');
 
-    expect(corrected).toMatchObject({ K, Ca, Mg, Al, HAl });
+    expect(parseLayer(form.topsoil)).toMatchObject({ K, Ca, Mg, Al, HAl });
   },
 );
 
@@ -94,4 +98,56 @@ test('a subsoil that looks plausible follows the correction of its topsoil', () 
   });
 
   expect(getCorrectedLayer(form, 'subsoil')).toEqual({ Ca: 0.4, Mg: 0.2, HAl: 2.2 });
+});
+
+test('a poor subsoil is not multiplied by ten when its topsoil is in the same unit', () => {
+  const form = typeForm({
+    topsoil: { Ca: '21', Mg: '12', HAl: '38' },
+    subsoil: { Ca: '4', Mg: '2', HAl: '20' },
+    units: MMOLC,
+  });
+
+  expect(reviewUnits(form)).toEqual({
+    mismatches: [{ layer: 'subsoil', cause: 'cationsTooLow' }],
+    readings: [],
+  });
+});
+
+test('low clay and organic matter on a sheet in mmolc are corrected with the cations', () => {
+  const topsoil = { Ca: '12', Mg: '5', HAl: '22', organicMatter: '9', clayPct: '85' };
+
+  expect(getCorrectedLayer(typeForm({ topsoil }))).toMatchObject({
+    organicMatter: 0.9,
+    clayPct: 8.5,
+  });
+});
+
+test('blank fields take the units of the corrected sheet', () => {
+  expect(getReading(typeForm({ topsoil: { HAl: '38' } }), 'mmolc/dm3').form.unitPrefs).toEqual(
+    MMOLC,
+  );
+});
+
+test.each([
+  ['cations whose tenth is still too high', { topsoil: { Ca: '500' } }],
+  ['organic matter that is already in g/dm³', { topsoil: { organicMatter: '120' }, units: MMOLC }],
+  ['Al above H+Al', { topsoil: { Al: '1,4', HAl: '1,1' } }],
+])('stops without a correction on %s', (_, input) => {
+  expect(reviewUnits(typeForm(input))).toEqual({ mismatches: [expect.anything()], readings: [] });
+});
+
+describe('cations that fit both a rich soil in cmolc and a sandy one in mmolc', () => {
+  const topsoil = { K: '0,8', Ca: '7', Mg: '3', Al: '3', HAl: '19', clayPct: '110' };
+
+  test.each([
+    ['cmolc', {}],
+    ['mmolc', MMOLC],
+  ])('get a reading for each system when typed in %s', (_, units) => {
+    const { readings } = reviewUnits(typeForm({ topsoil, units }));
+
+    expect(readings.map(({ form }) => parseLayer(form.topsoil))).toEqual([
+      { K: 312.8, Ca: 7, Mg: 3, Al: 3, HAl: 19, clayPct: 11 },
+      { K: 31.28, Ca: 0.7, Mg: 0.3, Al: 0.3, HAl: 1.9, clayPct: 11 },
+    ]);
+  });
 });

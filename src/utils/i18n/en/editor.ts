@@ -41,6 +41,9 @@ export const editor = {
   mismatch: {
     title: 'Check the units',
     message: 'A wrong unit can make the dose ten times too large or too small.',
+    askSheetUnit:
+      'These numbers fit either unit, and the two doses differ tenfold. Which one does the lab report give for Ca?',
+    sheetIsIn: 'It is in {{unit}}',
     inSubsoil: 'Subsoil: {{cause}}',
     cause: {
       cationsTooHigh: 'Ca, Mg and H+Al are unusually high, as when mmolc is typed as cmolc.',

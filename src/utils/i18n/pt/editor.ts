@@ -22,7 +22,7 @@ export const editor: Translation<typeof en> = {
     cations: 'Cátions trocáveis e acidez',
     organicMatterAndTexture: 'Matéria orgânica e textura',
   },
-  shortName: { HAl: 'Acidez', organicMatter: 'Mat. orgânica', remainingP: 'Remanesc.' },
+  shortName: { HAl: 'Ac. potenc.', organicMatter: 'Mat. orgânica', remainingP: 'Remanesc.' },
   pHMethod: 'Método do pH',
   pExtractor: 'Extrator de P',
   subsoilHint: 'Opcional. Indica se precisa de gesso.',
@@ -35,7 +35,8 @@ export const editor: Translation<typeof en> = {
   },
   unitChange: {
     title: 'Mudar para {{unit}}?',
-    message: 'Mantenha os números se você os digitou como estão no laudo, em {{unit}}.',
+    message:
+      'Mantenha os números se você os digitou como estão no laudo do laboratório, em {{unit}}.',
     keep: 'Manter os números',
     convert: 'Converter',
     kept: 'Mantido',
@@ -44,15 +45,18 @@ export const editor: Translation<typeof en> = {
   mismatch: {
     title: 'Confira as unidades',
     message: 'Uma unidade errada pode deixar a dose dez vezes maior ou menor.',
+    askSheetUnit:
+      'Estes números cabem nas duas unidades, e a dose muda dez vezes. Em qual delas o laudo do laboratório traz o Ca?',
+    sheetIsIn: 'Está em {{unit}}',
     inSubsoil: 'Subsolo: {{cause}}',
     cause: {
       cationsTooHigh: 'Ca, Mg e H+Al estão altos demais, como quando se digita mmolc em cmolc.',
       cationsTooLow: 'A CTC está baixa demais, como quando se digita cmolc em mmolc.',
-      potassiumUnit: 'O K parece estar em outra unidade no laudo.',
+      potassiumUnit: 'O K parece estar em outra unidade no laudo do laboratório.',
       organicMatterTooHigh:
         'A matéria orgânica está alta demais, como quando se digita g/dm³ em %.',
       clayTooHigh: 'A argila está alta demais, como quando se digita g/kg em %.',
-      alAboveHAl: 'O Al está maior que o H+Al. Se o laudo traz só o H, some o Al a ele.',
+      alAboveHAl: 'O Al está maior que o H+Al. Se o laboratório informa só o H, some o Al a ele.',
     },
     typed: 'Digitado',
     corrected: 'Corrigido',

@@ -17,12 +17,12 @@ function TopsoilRows({ attributes }: { attributes: readonly SoilAttribute[] }) {
   ));
 }
 
-interface AnalysisSectionsProps {
+interface AnalysisFieldsProps {
   isSubsoilOpen: boolean;
   onToggleSubsoil(): void;
 }
 
-export function AnalysisSections({ isSubsoilOpen, onToggleSubsoil }: AnalysisSectionsProps) {
+export function AnalysisFields({ isSubsoilOpen, onToggleSubsoil }: AnalysisFieldsProps) {
   const { t } = useLocale();
   return (
     <>
