@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { PICKED_SIGNATURE } from '../fakes/createFakeServices';
-import { buildSample } from '../fixtures/samples';
+import { ACID_ANALYSIS, buildSample } from '../fixtures/samples';
 import { fillField, pressButton, user } from '../renderApp';
 import { generateReport, openReportForm } from './reportFlow';
 
@@ -12,7 +12,7 @@ const settings = {
 };
 
 /** Makes the next PDF wait, and returns the function that lets it finish. */
-function holdPdf({ pdfWriter }: Awaited<ReturnType<typeof openReportForm>>) {
+function deferPdfWrite({ pdfWriter }: Awaited<ReturnType<typeof openReportForm>>) {
   let finishPdf = () => {};
   pdfWriter.writePdf.mockReturnValueOnce(new Promise((resolve) => (finishPdf = resolve)));
   return () => act(async () => finishPdf());
@@ -31,6 +31,28 @@ test('prefills a customer name that was corrected after the recommendation', asy
   await openReportForm({ sample: buildSample({ customerName: 'Farm A' }) });
 
   expect(screen.getByLabelText('Customer')).toHaveDisplayValue('Farm A');
+});
+
+test('prints a date and a location that were corrected after the recommendation', async () => {
+  const sample = buildSample({ location: 'North slope', sampledAt: '2026-11-02' });
+  await openReportForm({ sample, settings });
+
+  expect(await generateReport()).toMatch(/North slope.*2 Nov 2026/s);
+});
+
+test('keeps the original customer once the sample holds other values', async () => {
+  const analysis = { ...ACID_ANALYSIS, Ca: 3 };
+  await openReportForm({ sample: buildSample({ customerName: 'Farm Z', analysis }) });
+
+  expect(screen.getByLabelText('Customer')).toHaveDisplayValue('Fazenda Boa Vista');
+});
+
+test('says that the P extractor was changed after the recommendation', async () => {
+  await openReportForm({
+    sample: buildSample({ analysis: { ...ACID_ANALYSIS, pExtractor: 'resin' } }),
+  });
+
+  expect(screen.getByText('Based on earlier values')).toBeOnTheScreen();
 });
 
 test('a missing required field gets an error, and no PDF is made', async () => {
@@ -74,6 +96,14 @@ test('the saved signature does not sign a report under another name', async () =
   expect(await generateReport()).not.toContain(PICKED_SIGNATURE);
 });
 
+test('the saved registration is not printed under another name', async () => {
+  await openReportForm({ settings });
+
+  fillField('Technician name', 'Tech C');
+
+  expect(await generateReport()).not.toContain('CREA 000000');
+});
+
 test('the first report keeps the technician in Settings without another tap', async () => {
   const { settingsStorage } = await openReportForm();
   fillField('Technician name', 'Tech B');
@@ -105,7 +135,7 @@ test('a report under another name leaves the saved technician as it is', async (
 });
 
 test('the button shows progress while the PDF is made', async () => {
-  holdPdf(await openReportForm({ settings }));
+  deferPdfWrite(await openReportForm({ settings }));
 
   await pressButton('Generate PDF');
 
@@ -179,7 +209,7 @@ test('leaving an untouched form does not ask', async () => {
 });
 
 test('a PDF that finishes after the form was left does not change the screen', async () => {
-  const finishPdf = holdPdf(await openReportForm({ settings }));
+  const finishPdf = deferPdfWrite(await openReportForm({ settings }));
   await pressButton('Generate PDF');
   await pressButton('Close');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_SETTINGS, type Settings } from '../../src/services/records/settings';
 import { createFakeServices, PICKED_SIGNATURE } from '../fakes/createFakeServices';
-import { fillField, openTab, pressButton, renderApp } from '../renderApp';
+import { fillField, openTab, pressButton, renderApp, user } from '../renderApp';
 
 async function openTechnician(settings: Partial<Settings> = {}) {
   const services = createFakeServices();
@@ -61,6 +61,35 @@ test('refuses a signature without a name', async () => {
   await pressButton('Choose image');
   await pressButton('Save');
   expect(await screen.findByText(/Enter the name/)).toBeOnTheScreen();
+});
+
+test('refuses a registration without a name', async () => {
+  await openTechnician();
+  fillField('Registration number', 'CREA 12345');
+  await pressButton('Save');
+  expect(await screen.findByText(/Enter the name/)).toBeOnTheScreen();
+});
+
+describe('after the name changes', () => {
+  const credentials = { technicianReg: 'CREA 12345', signatureDataUri: PICKED_SIGNATURE };
+
+  test('drops the previous registration and signature', async () => {
+    const { settingsStorage } = await openTechnician({ technicianName: 'Tech B', ...credentials });
+    fillField('Name', 'Tech C');
+    await pressButton('Save');
+    expect(await settingsStorage.settings.read()).toEqual({
+      ...DEFAULT_SETTINGS,
+      technicianName: 'Tech C',
+    });
+  });
+
+  test('keeps them for the same person', async () => {
+    const { settingsStorage } = await openTechnician({ technicianName: 'Tech B', ...credentials });
+    fillField('Name', 'Tech B.');
+    await user.press(screen.getByRole('checkbox', { name: /same person/ }));
+    await pressButton('Save');
+    expect(await settingsStorage.settings.read()).toMatchObject(credentials);
+  });
 });
 
 test('keeps the form when storage is full', async () => {

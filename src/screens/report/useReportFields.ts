@@ -1,19 +1,29 @@
 import { useState } from 'react';
 
 import { useFieldFocus } from '../../components/fields/useFieldFocus';
+import type { Sample } from '../../services/records/sample';
+import type { Settings } from '../../services/records/settings';
 import {
   formatReportFieldError,
   REPORT_FIELDS,
   type ReportDetails,
   type ReportField,
+  getSavedCredentials,
 } from '../../services/report/reportDetails';
 import { useLocale } from '../../utils/i18n/useLocale';
 
-/** The text fields of the report form. Later changes of `prefilledDetails` are ignored. */
-export function useReportFields(prefilledDetails: ReportDetails) {
+/** The text fields of the report form. Each holds its prefilled text until the user types in it. */
+export function useReportFields(sample: Sample, settings: Settings) {
   const locale = useLocale();
-  const [initialDetails] = useState(prefilledDetails);
-  const [details, setDetails] = useState(initialDetails);
+  const [typedDetails, setTypedDetails] = useState<Partial<ReportDetails>>({});
+  const technicianName = typedDetails.technicianName ?? settings.technicianName;
+  const prefilledDetails: ReportDetails = {
+    customerName: sample.customerName,
+    sampleLabel: sample.code,
+    technicianName: settings.technicianName,
+    technicianReg: getSavedCredentials(technicianName, settings).technicianReg,
+  };
+  const details = { ...prefilledDetails, ...typedDetails };
   const [isSubmitted, setIsSubmitted] = useState(false);
   const { fieldProps, focusField } = useFieldFocus(REPORT_FIELDS);
 
@@ -35,13 +45,14 @@ export function useReportFields(prefilledDetails: ReportDetails) {
       label: locale.t(`report.form.label.${field}`),
       value: details[field],
       error: isErrorVisible ? formatError(field) : undefined,
-      onChangeText: (text: string) => setDetails((previous) => ({ ...previous, [field]: text })),
+      onChangeText: (text: string) =>
+        setTypedDetails((previous) => ({ ...previous, [field]: text })),
     };
   }
 
   return {
     details,
-    isChanged: REPORT_FIELDS.some((field) => details[field] !== initialDetails[field]),
+    isChanged: REPORT_FIELDS.some((field) => details[field] !== prefilledDetails[field]),
     validateFields,
     getFieldProps,
   };

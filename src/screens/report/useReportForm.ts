@@ -6,7 +6,8 @@ import { useServices } from '../../services/platform/useServices';
 import type { Recommendation } from '../../services/records/recommendation';
 import { createReport } from '../../services/report/createReport';
 import { throwPdfError } from '../../services/report/PdfError';
-import { getSavedSignature, normalizeReportDetails } from '../../services/report/reportDetails';
+import { getSavedCredentials, normalizeReportDetails } from '../../services/report/reportDetails';
+import { updateSampleLabels } from '../../services/report/updateSampleLabels';
 import { useRepository, useSample, useSettings, useSettingsActions } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { useAsyncAction } from '../shared/useAsyncAction';
@@ -14,7 +15,7 @@ import { useDiscardGuard } from '../shared/useDiscardGuard';
 import { useReportFields } from './useReportFields';
 
 export function useReportForm(
-  recommendation: Recommendation,
+  storedRecommendation: Recommendation,
   onCreate: (reportId: string) => void,
 ) {
   const locale = useLocale();
@@ -22,16 +23,15 @@ export function useReportForm(
   const repository = useRepository();
   const settings = useSettings((state) => state);
   const { saveSettings } = useSettingsActions();
-  // The values are the recommendation's own, but a corrected name should reach a new report.
-  const { code, customerName } = useSample(recommendation.sampleId) ?? recommendation.inputs.sample;
+  const recommendation = updateSampleLabels(
+    storedRecommendation,
+    useSample(storedRecommendation.sampleId),
+  );
+  const { sample } = recommendation.inputs;
 
-  const fields = useReportFields({
-    customerName,
-    sampleLabel: code,
-    technicianName: settings.technicianName,
-    technicianReg: settings.technicianReg,
-  });
-  const signature = useSignatureInput(getSavedSignature(fields.details.technicianName, settings));
+  const fields = useReportFields(sample, settings);
+  const credentials = getSavedCredentials(fields.details.technicianName, settings);
+  const signature = useSignatureInput(credentials.signatureDataUri);
   const [isKeepOffered] = useState(settings.technicianName === '');
   const [keepsTechnician, setKeepsTechnician] = useState(isKeepOffered);
   const { discardDialog, allowLeaving } = useDiscardGuard(fields.isChanged || signature.isChanged);
@@ -39,7 +39,7 @@ export function useReportForm(
   const generation = useAsyncAction(async () => {
     if (!fields.validateFields()) return;
     Keyboard.dismiss();
-    const details = normalizeReportDetails(fields.details, code);
+    const details = normalizeReportDetails(fields.details, sample.code);
     const signatureDataUri = await signature.exportDataUri().catch(throwPdfError);
     // Settings go first, so that after their failure a retry does not make a second report.
     if (keepsTechnician) {
@@ -55,7 +55,7 @@ export function useReportForm(
   });
 
   return {
-    sampleCode: code,
+    sampleCode: sample.code,
     getFieldProps: fields.getFieldProps,
     signature,
     savedSignatureDataUri: settings.signatureDataUri,

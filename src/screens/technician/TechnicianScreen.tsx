@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Checkbox } from '../../components/Checkbox';
 import { TextField } from '../../components/fields/TextField';
 import { useFieldFocus } from '../../components/fields/useFieldFocus';
 import { Notice } from '../../components/Notice';
@@ -67,6 +68,14 @@ export function TechnicianScreen({ navigation }: ScreenProps<'Technician'>) {
               : form.nameError
           }
         />
+        {form.isSamePersonOffered && (
+          <Checkbox
+            label={t('settings.technician.samePerson')}
+            description={t('settings.technician.samePersonDescription', { name: form.savedName })}
+            isChecked={form.isSamePerson}
+            onChange={form.setIsSamePerson}
+          />
+        )}
         <TextField
           {...fieldProps.registration}
           label={t('settings.technician.registration')}

@@ -12,6 +12,7 @@ export function getAnalysisFingerprint(sample: Sample, kind: Recommendation['kin
   return JSON.stringify([
     depthCm,
     analysis.pHMethod,
+    analysis.pExtractor,
     SOIL_ATTRIBUTES.map((attribute) => analysis[attribute]),
     kind === 'gypsum' ? SUBSOIL_ATTRIBUTES.map((attribute) => subsoil?.[attribute]) : [],
   ]);

@@ -32,7 +32,11 @@ export function normalizeReportDetails(details: ReportDetails, sampleCode: strin
   return { ...trimmedDetails, sampleLabel: trimmedDetails.sampleLabel || sampleCode };
 }
 
-/** The saved signature belongs to the saved name, and never goes above another one. */
-export function getSavedSignature(technicianName: string, settings: Settings): string | undefined {
-  return technicianName.trim() === settings.technicianName ? settings.signatureDataUri : undefined;
+/** The saved registration and signature belong to the saved name, and never go with another one. */
+export function getSavedCredentials(
+  technicianName: string,
+  settings: Settings,
+): Pick<Settings, 'technicianReg' | 'signatureDataUri'> {
+  if (technicianName.trim() !== settings.technicianName) return { technicianReg: '' };
+  return { technicianReg: settings.technicianReg, signatureDataUri: settings.signatureDataUri };
 }

@@ -2,7 +2,7 @@ import { DEFAULT_SETTINGS } from '../../../src/services/records/settings';
 import { MAX_TEXT_LENGTHS } from '../../../src/services/records/textLimits';
 import {
   formatReportFieldError,
-  getSavedSignature,
+  getSavedCredentials,
   normalizeReportDetails,
   REPORT_FIELDS,
 } from '../../../src/services/report/reportDetails';
@@ -48,10 +48,10 @@ describe('the saved signature', () => {
   const settings = { ...DEFAULT_SETTINGS, technicianName: 'Tech B', signatureDataUri: 'data:,' };
 
   test('goes with the saved name, ignoring surrounding spaces', () => {
-    expect(getSavedSignature('Tech B ', settings)).toBe('data:,');
+    expect(getSavedCredentials('Tech B ', settings).signatureDataUri).toBe('data:,');
   });
 
   test('does not go with another name', () => {
-    expect(getSavedSignature('Tech C', settings)).toBeUndefined();
+    expect(getSavedCredentials('Tech C', settings).signatureDataUri).toBeUndefined();
   });
 });

@@ -10,6 +10,8 @@ export const settings: Translation<typeof en> = {
     intro: 'Todo laudo novo começa com estes dados. Os laudos já emitidos não mudam.',
     name: 'Nome',
     nameRequired: 'Informe o nome de quem assina.',
+    samePerson: 'É a mesma pessoa',
+    samePersonDescription: 'Manter o registro e a assinatura de {{name}}.',
     registration: 'Registro profissional',
     registrationHint: 'CREA ou CFTA, como deve sair no laudo.',
     savedSignature: 'Assinatura salva',
