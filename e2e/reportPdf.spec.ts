@@ -1,6 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 
-import { getAllSteps } from '../src/services/report/getAllSteps';
+import { getAllSteps } from '../src/services/records/getAllSteps';
 import { formatSteps } from '../src/services/text/formatSteps';
 import { LANGUAGES } from '../src/utils/i18n/language';
 import { getLocale } from '../src/utils/i18n/locale';

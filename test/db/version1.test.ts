@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { createSettingsStorage } from '../../src/db/createSettingsStorage';
 import { createSqliteRepository } from '../../src/db/createSqliteRepository';
-import { getAllSteps } from '../../src/services/report/getAllSteps';
+import { getAllSteps } from '../../src/services/records/getAllSteps';
 import { formatSteps } from '../../src/services/text/formatSteps';
 import { getLocale } from '../../src/utils/i18n/locale';
 import { createMemoryKeyValueStore } from '../fakes/createMemoryKeyValueStore';

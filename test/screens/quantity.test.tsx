@@ -57,6 +57,45 @@ test('offers to read oversized sizes as cm', async () => {
   expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose64g per pit');
 });
 
+test('names the sizes that it converted beside one that it read as cm', async () => {
+  await openQuantity('pit');
+  fillPitSizes('40');
+  fillField('Depth', '8');
+
+  await pressButton('These sizes are in cm');
+
+  expect(screen.getByText(/Converted: depth from 8 to 80 cm/)).toBeOnTheScreen();
+});
+
+test('offers to read a very small crown as m²', async () => {
+  await openQuantity('plant');
+  fillField('Crown area', '3');
+  fillField('Depth', '2');
+
+  await pressButton('The crown area is in m²');
+
+  expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose600g per plant');
+});
+
+test('keeps the unit when the mode changes', async () => {
+  await openQuantity('pit');
+  await selectUnit('Unit of Width', 'cm');
+
+  await pressRadio('Rectangular furrow');
+  fillField('Width', '10');
+  fillField('Depth', '10');
+
+  expect(screen.getByTestId('quantity-dose')).toHaveTextContent(/^Dose10(\.0)?g per metre/);
+});
+
+test('warns when the area dose exceeds the limit of the crop', async () => {
+  await openQuantity('area', { cropId: 'cassava' });
+
+  fillField('Depth', '40');
+
+  expect(screen.getByText(/^The dose exceeds the 2 t\/ha/)).toBeOnTheScreen();
+});
+
 test('keeps a furrow’s sizes when its shape changes', async () => {
   await openQuantity('furrowRect');
   fillField('Width', '4');

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 import { MODE_FIELDS, type QuantityField } from '../../services/quantity/quantityFields';
-import { fitsOnlyInUnit } from '../../services/quantity/quantityForm';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { GeometryField } from './GeometryField';
+import { UnitSuggestions } from './UnitSuggestions';
 import type { QuantityFormState } from './useQuantityForm';
 
 const FULL_ROW_FIELDS: readonly QuantityField[] = ['areaHa', 'furrowLengthM', 'plantCount'];
@@ -51,13 +50,7 @@ export function GeometryFields({ state, isDepthFixed }: GeometryFieldsProps) {
           />
         ))}
       </View>
-      {fields.some((field) => fitsOnlyInUnit(form, field, 'cm')) && (
-        <Button
-          variant="secondary"
-          label={t('quantity.readAsCm')}
-          onPress={() => state.selectUnit('length', 'cm')}
-        />
-      )}
+      <UnitSuggestions state={state} />
     </>
   );
 }

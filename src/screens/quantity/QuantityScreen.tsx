@@ -10,6 +10,7 @@ import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { calculateQuantity } from '../../services/quantity/calculateQuantity';
 import { buildGeometry, readValues } from '../../services/quantity/quantityForm';
 import type { LimingCalculation } from '../../services/records/recommendation';
+import { getAllSteps } from '../../services/records/getAllSteps';
 import { formatLayer, formatNeed } from '../../services/text/formatAmounts';
 import { joinValueAndUnit } from '../../services/text/formatSoilValue';
 import type { Locale } from '../../utils/i18n/locale';
@@ -48,9 +49,10 @@ export function QuantityScreen({ route }: ScreenProps<'Quantity'>) {
   const values = readValues(formState.form);
   const geometry = buildGeometry(mode, values);
   const quantity = geometry && { ...calculateQuantity({ ...need, geometry }), geometry };
+  const fullCalculation = { ...calculation, quantity };
 
   function saveRecommendation(): void {
-    if (formState.validateForm()) void saving.runAction({ ...calculation, quantity });
+    if (formState.validateForm()) void saving.runAction(fullCalculation);
   }
 
   return (
@@ -80,8 +82,8 @@ export function QuantityScreen({ route }: ScreenProps<'Quantity'>) {
         />
       </Card>
       {quantity && <LimestoneShares quantity={quantity} limestones={inputs.request.limestones} />}
-      <WarningList need={need} sampleDepthCm={inputs.sample.depthCm} />
-      <StepList steps={[...need.calcSteps, ...(quantity?.calcSteps ?? [])]} />
+      <WarningList calculation={fullCalculation} />
+      <StepList steps={getAllSteps(fullCalculation)} />
       {discardDialog}
     </Screen>
   );

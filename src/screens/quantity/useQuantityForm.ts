@@ -11,11 +11,16 @@ import {
 import {
   createQuantityForm,
   findBlockingField,
+  setFieldText,
   switchUnit,
   type QuantityForm,
 } from '../../services/quantity/quantityForm';
 import { usePreferenceActions, usePreferences } from '../../store/hooks';
+import { createRecord } from '../../utils/createRecord';
 import { useLocale } from '../../utils/i18n/useLocale';
+
+// The two furrows differ only in shape, so they share one form.
+const FORM_MODES = ['pit', 'furrowRect', 'plant', 'area'] as const;
 
 /** Keeps what was typed for each mode, so that modes can be compared without retyping. */
 export function useQuantityForm(layerDepthCm: number) {
@@ -23,16 +28,17 @@ export function useQuantityForm(layerDepthCm: number) {
   const mode = usePreferences(({ quantityMode }) => quantityMode);
   const { rememberPreferences } = usePreferenceActions();
   const { fieldProps, focusField } = useFieldFocus(QUANTITY_FIELDS);
-  const [editedForms, setEditedForms] = useState<Partial<Record<QuantityMode, QuantityForm>>>({});
+  const [initialForms] = useState(() =>
+    createRecord(FORM_MODES, (key) => createQuantityForm(key, layerDepthCm)),
+  );
+  const [forms, setForms] = useState(initialForms);
   const [showsRequiredErrors, setShowsRequiredErrors] = useState(false);
 
-  // The two furrows differ only in shape, so they share their sizes.
   const formKey = mode === 'furrowTri' ? 'furrowRect' : mode;
-  const initialForm = createQuantityForm(mode, layerDepthCm);
-  const form = { ...(editedForms[formKey] ?? initialForm), mode };
+  const form = { ...forms[formKey], mode };
 
   function updateForm(update: (currentForm: QuantityForm) => QuantityForm): void {
-    setEditedForms((forms) => ({ ...forms, [formKey]: update(forms[formKey] ?? initialForm) }));
+    setForms((current) => ({ ...current, [formKey]: update(current[formKey]) }));
   }
 
   function selectMode(quantityMode: QuantityMode): void {
@@ -41,11 +47,14 @@ export function useQuantityForm(layerDepthCm: number) {
   }
 
   function changeText(field: QuantityField, text: string): void {
-    updateForm((current) => ({ ...current, texts: { ...current.texts, [field]: text } }));
+    updateForm((current) => setFieldText(current, field, text));
   }
 
+  /** Applies to every mode, so that a change of mode never changes the unit. */
   function selectUnit(dimension: Dimension, unit: SizeUnit): void {
-    updateForm((current) => switchUnit(current, dimension, unit, formatInput));
+    setForms((current) =>
+      createRecord(FORM_MODES, (key) => switchUnit(current[key], dimension, unit, formatInput)),
+    );
   }
 
   /** Returns whether the form can be saved. If not, it points out the first field to correct. */
@@ -61,7 +70,8 @@ export function useQuantityForm(layerDepthCm: number) {
     form,
     fieldProps,
     showsRequiredErrors,
-    hasChanges: Object.keys(editedForms).length > 0,
+    hasChanges: forms !== initialForms,
+    updateForm,
     selectMode,
     changeText,
     selectUnit,

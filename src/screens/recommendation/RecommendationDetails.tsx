@@ -8,7 +8,7 @@ import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import type { HistoryEntry } from '../../services/platform/repository';
 import { formatOutcome } from '../../services/report/formatOutcome';
-import { getAllSteps } from '../../services/report/getAllSteps';
+import { getAllSteps } from '../../services/records/getAllSteps';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { CriteriaSection } from '../shared/calculation/CriteriaSection';
 import { EarlierValuesNotice } from '../shared/EarlierValuesNotice';
@@ -38,7 +38,7 @@ export function RecommendationDetails({ recommendation, reports }: HistoryEntry)
     >
       <EarlierValuesNotice recommendation={recommendation} />
       <OutcomeCard recommendation={recommendation} />
-      <WarningList need={need} sampleDepthCm={inputs.sample.depthCm} />
+      <WarningList calculation={recommendation} />
       <ReportSection reports={reports} />
       {'criteria' in need && <CriteriaSection criteria={need.criteria} />}
       <ParameterSection recommendation={recommendation} />

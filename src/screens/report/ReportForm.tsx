@@ -49,10 +49,7 @@ export function ReportForm({ recommendation, onCreate }: ReportFormProps) {
     >
       <EarlierValuesNotice recommendation={recommendation} />
       <OutcomeCard recommendation={recommendation} />
-      <WarningList
-        need={recommendation.need}
-        sampleDepthCm={recommendation.inputs.sample.depthCm}
-      />
+      <WarningList calculation={recommendation} />
       <Section title={t('report.form.customerSection')}>
         <Card>
           <TextField {...form.getFieldProps('customerName')} autoCapitalize="words" />

@@ -1,8 +1,8 @@
 import type { Locale } from '../../utils/i18n/locale';
 import { STANDARD_LAYER_DEPTH_CM } from '../calculation/standardLayer';
+import { exceedsLimit } from '../calculation/thresholds';
 import type { Warning } from '../calculation/warning';
-import type { GypsumNeed } from '../gypsum/gypsumResult';
-import type { LimingNeed } from '../liming/limingResult';
+import type { Calculation, LimingCalculation } from '../records/recommendation';
 import { formatLayer } from './formatAmounts';
 
 function formatWarning(warning: Warning, { t, formatFixed, formatNumber }: Locale): string {
@@ -24,17 +24,28 @@ function formatWarning(warning: Warning, { t, formatFixed, formatNumber }: Local
   }
 }
 
-/** Returns the need's warnings, and for liming the notice about a sample that is not 0–20 cm. */
-export function formatWarnings(
-  need: LimingNeed | GypsumNeed,
-  sampleDepthCm: number,
-  locale: Locale,
-): string[] {
-  const messages = need.warnings.map((warning) => formatWarning(warning, locale));
-  const isLiming = 'layerDepthCm' in need;
-  if (isLiming && sampleDepthCm !== STANDARD_LAYER_DEPTH_CM) {
-    const layer = formatLayer(sampleDepthCm, locale);
-    messages.push(locale.t('calculation.warning.sampleDepth', { layer }));
-  }
-  return messages;
+/** A depth beyond the need's layer can take the dose past a limit that the need respects. */
+function formatDoseWarnings({ need, inputs, quantity }: LimingCalculation, locale: Locale) {
+  const limitTha = inputs.request.target.maxLimePerApplicationTha;
+  if (limitTha === undefined || quantity?.doseUnit !== 't/ha') return [];
+  if (exceedsLimit(need.needTha, limitTha) || !exceedsLimit(quantity.dose, limitTha)) return [];
+  return [locale.t('calculation.warning.splitDose', { limit: locale.formatNumber(limitTha) })];
+}
+
+function formatDepthWarnings({ inputs: { sample } }: LimingCalculation, locale: Locale) {
+  if (sample.depthCm === STANDARD_LAYER_DEPTH_CM) return [];
+  return [
+    locale.t('calculation.warning.sampleDepth', { layer: formatLayer(sample.depthCm, locale) }),
+  ];
+}
+
+/** Returns the need's warnings, and for liming those about the dose and the sample's depth. */
+export function formatWarnings(calculation: Calculation, locale: Locale): string[] {
+  const messages = calculation.need.warnings.map((warning) => formatWarning(warning, locale));
+  if (calculation.kind === 'gypsum') return messages;
+  return [
+    ...messages,
+    ...formatDoseWarnings(calculation, locale),
+    ...formatDepthWarnings(calculation, locale),
+  ];
 }

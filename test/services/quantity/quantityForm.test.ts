@@ -1,8 +1,11 @@
 import {
   createQuantityForm,
   findBlockingField,
+  listConvertedFields,
   readValues,
+  setFieldText,
   switchUnit,
+  undoConversion,
   validateField,
 } from '../../../src/services/quantity/quantityForm';
 
@@ -55,10 +58,32 @@ describe('switching the unit', () => {
     expect(readValues(switchLength(form, 'cm'))).toEqual(readValues(form));
   });
 
-  test('keeps all the numbers when one of them fits only in the new unit', () => {
+  test('keeps the value of a valid size beside one that fits only in the new unit', () => {
+    const form = switchLength(buildForm('pit', { length: '4', width: '4', depth: '40' }), 'cm');
+
+    expect(form.texts).toEqual({ length: '40', width: '40', depth: '40' });
+  });
+
+  test('can be undone for the sizes that may have been in the new unit', () => {
     const texts = { length: '40', width: '40', depth: '8' };
 
-    expect(switchLength(buildForm('pit', texts), 'cm').texts).toEqual(texts);
+    expect(undoConversion(switchLength(buildForm('pit', texts), 'cm')).texts).toEqual(texts);
+  });
+
+  test('points out no conversion when every size was valid', () => {
+    expect(listConvertedFields(switchLength(buildForm('pit', PIT_SIZES), 'cm'))).toEqual([]);
+  });
+
+  test('stops pointing out a converted size once it is retyped', () => {
+    const form = switchLength(buildForm('pit', { length: '4', width: '4', depth: '40' }), 'cm');
+
+    expect(listConvertedFields(setFieldText(form, 'length', '50'))).toEqual(['width']);
+  });
+
+  test('points out the conversion of a very small crown to m²', () => {
+    const form = switchUnit(buildForm('plant', { crownArea: '3' }), 'area', 'm²', String);
+
+    expect(listConvertedFields(form)).toEqual(['crownArea']);
   });
 
   test('leaves text that is not a number as typed', () => {

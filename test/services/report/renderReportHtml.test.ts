@@ -25,6 +25,20 @@ describe('liming', () => {
     expect(renderText({ ...baseSaturation, need })).toContain('9.87 t/ha');
   });
 
+  test('warns when the area dose exceeds a limit that the need respects', () => {
+    const { inputs, need, quantity } = REPORT_CASES.teixeira2020;
+    const request = { ...inputs.request, target: { maxLimePerApplicationTha: 2 } };
+
+    const text = renderText({
+      ...REPORT_CASES.teixeira2020,
+      inputs: { ...inputs, request },
+      need: { ...need, needTha: 1.8 },
+      quantity: { ...quantity, dose: 3.6 },
+    });
+
+    expect(text).toContain('The dose exceeds the 2 t/ha');
+  });
+
   test('has no total without a count', () => {
     expect(renderText(REPORT_CASES.aluminium1999)).not.toContain('Total');
   });

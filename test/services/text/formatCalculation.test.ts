@@ -61,17 +61,17 @@ describe('geometry', () => {
 
 describe('the notice about a sample that is not 0–20 cm', () => {
   test('is added to a liming need', () => {
-    expect(formatWarnings(buildLimingRecommendation(buildSample()).need, 10, en)).toEqual([
+    expect(formatWarnings(buildLimingRecommendation(buildSample({ depthCm: 10 })), en)).toEqual([
       'This sample is from 0–10 cm, but the method assumes a 0–20 cm analysis.',
     ]);
   });
 
   test('is absent at 20 cm', () => {
-    expect(formatWarnings(buildLimingRecommendation(buildSample()).need, 20, en)).toEqual([]);
+    expect(formatWarnings(buildLimingRecommendation(buildSample({ depthCm: 20 })), en)).toEqual([]);
   });
 
   test('does not apply to gypsum', () => {
-    expect(formatWarnings(buildGypsumRecommendation(buildSample()).need, 10, en)).toEqual([]);
+    expect(formatWarnings(buildGypsumRecommendation(buildSample({ depthCm: 10 })), en)).toEqual([]);
   });
 });
 

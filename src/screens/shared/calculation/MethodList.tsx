@@ -35,14 +35,14 @@ interface MethodDetailsProps {
 function MethodDetails({ sample, outcome: { calculation, blocker }, options }: MethodDetailsProps) {
   const locale = useLocale();
   const styles = useStyles();
-  const warnings = calculation ? formatWarnings(calculation.need, sample.depthCm, locale) : [];
+  const warnings = calculation ? formatWarnings(calculation, locale) : [];
   const fault = blocker?.setupLabel === undefined ? blocker : undefined;
   if (!options && !fault && warnings.length === 0) return null;
   return (
     <View style={styles.details}>
       {!fault?.missingFields && options}
       {fault && <BlockerNotice blocker={fault} sampleId={sample.id} />}
-      {calculation && <WarningList need={calculation.need} sampleDepthCm={sample.depthCm} />}
+      {calculation && <WarningList calculation={calculation} />}
     </View>
   );
 }

@@ -23,9 +23,7 @@ interface NeedHeadlineProps {
 export function NeedHeadline({ title, outcome, children }: NeedHeadlineProps) {
   const locale = useLocale();
   const { calculation, blocker } = outcome;
-  const warningCount = calculation
-    ? formatWarnings(calculation.need, calculation.inputs.sample.depthCm, locale).length
-    : 0;
+  const warningCount = calculation ? formatWarnings(calculation, locale).length : 0;
   return (
     <View>
       <Text variant="caption" color="textSecondaryOnInverse">

@@ -3,7 +3,7 @@ import type { Recommendation } from '../../records/recommendation';
 import { formatMethodInfo } from '../../text/formatMethod';
 import { joinValueAndUnit } from '../../text/formatSoilValue';
 import { formatSteps, type FormattedStep } from '../../text/formatSteps';
-import { getAllSteps } from '../getAllSteps';
+import { getAllSteps } from '../../records/getAllSteps';
 import { html, type Html } from '../html';
 
 function renderStep({ name, formula, substitution, result, note }: FormattedStep): Html {

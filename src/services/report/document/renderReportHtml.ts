@@ -33,7 +33,7 @@ export function renderReportHtml(
   const { t, language, formatTimestamp } = locale;
   const { sample } = recommendation.inputs;
   const outcome = formatOutcome(recommendation, locale);
-  const warnings = formatWarnings(recommendation.need, sample.depthCm, locale);
+  const warnings = formatWarnings(recommendation, locale);
   const calculationDate = formatTimestamp(recommendation.createdAt);
 
   // The sources share the signature's unbroken block, so it never stands alone on a page.

@@ -113,6 +113,8 @@ export const calculation = {
       'The need exceeds the potential acidity (H+Al): there is more lime than acidity to neutralise. Review the target or the method.',
     splitApplication:
       'The need exceeds the {{limit}} t/ha advised at one time for this crop. Split the application.',
+    splitDose:
+      'The dose exceeds the {{limit}} t/ha advised at one time for this crop. Split the application.',
     highGypsumNeed:
       'The need exceeds {{limit}} t/ha, and this method has no upper limit. Check the analysis and compare with another method.',
     sampleDepth: 'This sample is from {{layer}}, but the method assumes a 0–20 cm analysis.',

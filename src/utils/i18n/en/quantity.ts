@@ -33,6 +33,11 @@ export const quantity = {
   fixedDepth: 'Set by the method.',
   suggestCm: 'Is this in cm?',
   readAsCm: 'These sizes are in cm',
+  converted: 'Check the sizes. Converted: {{sizes}}.',
+  convertedSize: '{{name}} from {{typed}} to {{converted}} {{unit}}',
+  undoConversion: 'Keep the numbers I typed',
+  suggestSquareMetres: 'This crown is very small. Is its area in m²?',
+  readAsSquareMetres: 'The crown area is in m²',
   diagram: 'Diagram: {{description}}',
   diagramLabel: {
     length: 'length',

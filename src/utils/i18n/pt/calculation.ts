@@ -117,6 +117,8 @@ export const calculation: Translation<typeof en> = {
       'A necessidade supera a acidez potencial (H+Al): há mais calcário do que acidez a neutralizar. Revise a meta ou o método.',
     splitApplication:
       'A necessidade supera o limite de {{limit}} t/ha por aplicação indicado para esta cultura. Parcele a aplicação.',
+    splitDose:
+      'A dose supera o limite de {{limit}} t/ha por aplicação indicado para esta cultura. Parcele a aplicação.',
     highGypsumNeed:
       'A necessidade supera {{limit}} t/ha, e este método não tem limite superior. Confira a análise e compare com outro método.',
     sampleDepth: 'Esta amostra é de {{layer}}, mas o método pressupõe uma análise de 0–20 cm.',

@@ -36,6 +36,11 @@ export const quantity: Translation<typeof en> = {
   fixedDepth: 'Definida pelo método.',
   suggestCm: 'Está em cm?',
   readAsCm: 'As medidas estão em cm',
+  converted: 'Confira as medidas. Convertido: {{sizes}}.',
+  convertedSize: '{{name}} de {{typed}} para {{converted}} {{unit}}',
+  undoConversion: 'Manter os números digitados',
+  suggestSquareMetres: 'Esta copa é muito pequena. A área está em m²?',
+  readAsSquareMetres: 'A área da copa está em m²',
   diagram: 'Esquema: {{description}}',
   diagramLabel: {
     length: 'compr.',
