@@ -128,6 +128,16 @@ test("shows each limestone's dose in the Ca/Mg balance", async () => {
   expect(screen.getByText('0.79 t/ha')).toBeOnTheScreen();
 });
 
+test('a limestone follows the PRNT at the top until its own is typed', async () => {
+  await openLiming();
+  await fillLimestones('3');
+  fillField('Limestone 2: PRNT%', '90');
+
+  fillField('PRNT', '70');
+
+  expect(screen.getByText(/own PRNT, set below: 70% and 90%/)).toBeOnTheScreen();
+});
+
 test('gives the reason when the balance is unreachable', async () => {
   await openLiming();
 

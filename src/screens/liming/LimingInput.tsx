@@ -5,7 +5,7 @@ import { TextField } from '../../components/fields/TextField';
 import type { useFieldFocus } from '../../components/fields/useFieldFocus';
 import { SPACING } from '../../components/theme/metrics';
 import {
-  getInitialValues,
+  getFieldText,
   validateLimingField,
   type LimingField,
 } from '../../services/liming/limingForm';
@@ -38,10 +38,9 @@ export const LimingInput = memo(function LimingInput({
   const locale = useLocale();
   const { setText } = useLimingFormActions();
   const focusProps = useFieldFocusProps()[field];
-  const text = usePreferences(({ limingForm: { texts, cropId } }) => {
-    const initialValue = getInitialValues(cropId)[field];
-    return texts[field] ?? (initialValue === undefined ? '' : locale.formatInput(initialValue));
-  });
+  const text = usePreferences(({ limingForm }) =>
+    getFieldText(limingForm, field, locale.formatInput),
+  );
   return (
     <TextField
       {...textFieldProps}

@@ -7,10 +7,16 @@ import { LinkButton } from '../../components/LinkButton';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 import { findCrop, getCropName, type Crop } from '../../services/crops/crops';
-import { findManualTargets, type LimingForm } from '../../services/liming/limingForm';
+import {
+  findManualTargets,
+  getFieldText,
+  type LimingField,
+  type LimingForm,
+} from '../../services/liming/limingForm';
 import { TARGET_FIELDS, type TargetField } from '../../services/liming/limingRequest';
 import { formatInputName } from '../../services/text/formatMethod';
 import { formatList } from '../../utils/i18n/formatList';
+import type { Locale } from '../../utils/i18n/locale';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { useLimingFormActions } from '../shared/useLimingFormActions';
 import { InputRow, LimingInput } from './LimingInput';
@@ -33,6 +39,14 @@ function EditedTargets({ crop, fields }: { crop: Crop; fields: TargetField[] }) 
   );
 }
 
+function formatBalanceNote(form: LimingForm, { t, formatInput }: Locale): string {
+  const formatPrnt = (field: LimingField) => getFieldText(form, field, formatInput) || '–';
+  return t('liming.balancePrnt', {
+    first: formatPrnt('firstPrnt'),
+    second: formatPrnt('secondPrnt'),
+  });
+}
+
 const CropField = memo(function CropField({ value }: { value: string }) {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -48,7 +62,8 @@ const CropField = memo(function CropField({ value }: { value: string }) {
 
 /** The crop and the two inputs that most methods share. */
 export function TargetFields({ form }: { form: LimingForm }) {
-  const { t, language } = useLocale();
+  const locale = useLocale();
+  const { t, language } = locale;
   const crop = findCrop(form.cropId);
   const hasTypedTarget = TARGET_FIELDS.some((field) => form.texts[field]);
   const noCropLabel = t(hasTypedTarget ? 'crops.manualTarget.title' : 'crops.selectorTitle');
@@ -59,6 +74,11 @@ export function TargetFields({ form }: { form: LimingForm }) {
         <LimingInput field="requiredV" label={t('liming.field.requiredV')} unit="%" />
         <LimingInput field="prnt" label={t('liming.field.prnt')} unit="%" />
       </InputRow>
+      {form.methodId === 'caMgBalance' && (
+        <Text variant="caption" color="textSecondary" style={styles.balanceNote}>
+          {formatBalanceNote(form, locale)}
+        </Text>
+      )}
       {crop && <EditedTargets crop={crop} fields={findManualTargets(form)} />}
     </View>
   );
@@ -68,5 +88,6 @@ const styles = StyleSheet.create({
   // One line on a tablet, and a line of its own on a phone.
   crop: { flexGrow: 1, flexBasis: 280 },
   edited: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.xs },
+  balanceNote: { marginTop: SPACING.xs },
   editedText: { flex: 1 },
 });

@@ -59,16 +59,28 @@ const FIELD_RULES: Record<LimingField, NumberRule> = {
 const INITIAL_PRNT = 100;
 
 /** The values of the fields that the user has not typed in. V2, X and mt come only from a crop. */
-export function getInitialValues(cropId: string | undefined): Partial<Record<LimingField, number>> {
+function getInitialValues(cropId: string | undefined): Partial<Record<LimingField, number>> {
   const crop = findCrop(cropId);
   return {
     ...createRecord(TARGET_FIELDS, (field) => crop?.[field]),
     prnt: INITIAL_PRNT,
     caTargetPct: DEFAULT_CA_TARGET_PCT,
     mgTargetPct: DEFAULT_MG_TARGET_PCT,
-    firstPrnt: INITIAL_PRNT,
-    secondPrnt: INITIAL_PRNT,
   };
+}
+
+/** A limestone's PRNT follows the form's PRNT until the user types in it. */
+export function getFieldText(
+  form: LimingForm,
+  field: LimingField,
+  formatValue: (value: number) => string,
+): string {
+  const typedText = form.texts[field];
+  if (typedText !== undefined) return typedText;
+  if (field === 'firstPrnt' || field === 'secondPrnt')
+    return getFieldText(form, 'prnt', formatValue);
+  const initialValue = getInitialValues(form.cropId)[field];
+  return initialValue === undefined ? '' : formatValue(initialValue);
 }
 
 export function validateLimingField(field: LimingField, text: string): NumberValidation {
@@ -77,10 +89,9 @@ export function validateLimingField(field: LimingField, text: string): NumberVal
 
 export type LimingValidations = Record<LimingField, NumberValidation>;
 
-export function validateLimingForm({ cropId, texts }: LimingForm): LimingValidations {
-  const initialValues = getInitialValues(cropId);
+export function validateLimingForm(form: LimingForm): LimingValidations {
   return createRecord(LIMING_FIELDS, (field) =>
-    validateLimingField(field, texts[field] ?? String(initialValues[field] ?? '')),
+    validateLimingField(field, getFieldText(form, field, String)),
   );
 }
 

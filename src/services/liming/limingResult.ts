@@ -39,8 +39,11 @@ export type InvalidTargets = { status: 'invalidTargets' } & (
 
 export interface UnreachableTargets {
   status: 'unreachable';
-  /** `excessMg`: any mix that supplies enough Ca takes Mg past its target. */
-  reason: 'excessCa' | 'excessMg';
+  /**
+   * `excessMg`: any mix that supplies enough Ca takes Mg past its target.
+   * `mgTargetMet`: the soil needs no Mg, and both limestones contain some.
+   */
+  reason: 'excessCa' | 'excessMg' | 'caTargetMet' | 'mgTargetMet';
 }
 
 export type LimingResult =

@@ -22,6 +22,8 @@ function formatReason(fault: InvalidTargets | UnreachableTargets, locale: Locale
       return t('calculation.fault.outOfRange', { name: t(`methods.input.${fault.field}`) });
     case 'excessCa':
     case 'excessMg':
+    case 'caTargetMet':
+    case 'mgTargetMet':
       return t(`calculation.fault.${fault.reason}`);
   }
 }

@@ -62,6 +62,15 @@ test.each([
   expect(calculate({ limestones })).toEqual({ status: 'unreachable', reason });
 });
 
+test.each([
+  [{ Ca: 2, Mg: 1.3, K: 60, HAl: 4 }, 'mgTargetMet'],
+  [{ Ca: 6, Mg: 0.2, K: 60, HAl: 2 }, 'caTargetMet'],
+])('says which target %j already reaches', (analysis, reason) => {
+  const limestones = [buildLimestone(55, 1), buildLimestone(30, 18)];
+
+  expect(calculate({ analysis, limestones })).toEqual({ status: 'unreachable', reason });
+});
+
 test('refuses targets that exceed 100 % together with K', () => {
   expect(calculate({ caTargetPct: 80, mgTargetPct: 20 })).toEqual({
     status: 'invalidTargets',

@@ -120,3 +120,11 @@ describe('selectCrop', () => {
     expect(selectCrop(editedForm, undefined)).toEqual({ ...editedForm, cropId: undefined });
   });
 });
+
+test('the balance calculates with the form’s PRNT for a limestone without its own', () => {
+  const texts = { ...LIMESTONE_TEXTS, prnt: '70', secondPrnt: '90' };
+
+  const { limestones } = buildInputs({ methodId: 'caMgBalance', texts }).request;
+
+  expect(limestones).toMatchObject([{ prnt: 70 }, { prnt: 90 }]);
+});

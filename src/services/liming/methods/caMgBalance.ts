@@ -61,10 +61,12 @@ function solveMix(sheet: Worksheet): UnreachableTargets | undefined {
   const maxFraction = Math.max(...fractions);
 
   if (exceedsLimit(minFraction, demandedFraction)) {
-    return { status: 'unreachable', reason: 'excessMg' };
+    const needsMg = exceedsLimit(sheet.getValue('DefMg'), 0);
+    return { status: 'unreachable', reason: needsMg ? 'excessMg' : 'mgTargetMet' };
   }
   if (exceedsLimit(demandedFraction, maxFraction)) {
-    return { status: 'unreachable', reason: 'excessCa' };
+    const needsCa = exceedsLimit(sheet.getValue('DefCa'), 0);
+    return { status: 'unreachable', reason: needsCa ? 'excessCa' : 'caTargetMet' };
   }
   sheet.addStep(DETERMINANT);
   if (exceedsLimit(maxFraction, minFraction)) {

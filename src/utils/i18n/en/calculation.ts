@@ -125,6 +125,10 @@ export const calculation = {
       'Any mix that supplies enough Ca takes Mg past its target. Use a calcitic limestone, with less MgO, or raise the Mg target.',
     excessCa:
       'Any mix that supplies enough Mg takes Ca past its target. Use a dolomitic limestone, with more MgO, or raise the Ca target.',
+    mgTargetMet:
+      'Mg already reaches its target, and both limestones add more. Raise the Mg target or use base saturation.',
+    caTargetMet:
+      'Ca already reaches its target, and both limestones add more. Raise the Ca target or use base saturation.',
     invalidTargets: 'Check the values',
     saturationSum:
       'K takes {{kSaturation}}% of the CEC, and with the Ca and Mg targets the sum exceeds 100%. Lower a target.',

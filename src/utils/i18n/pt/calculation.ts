@@ -129,6 +129,10 @@ export const calculation: Translation<typeof en> = {
       'Qualquer mistura que forneça o Ca necessário leva o Mg além da meta. Use um calcário calcítico, com menos MgO, ou aumente a meta de Mg.',
     excessCa:
       'Qualquer mistura que forneça o Mg necessário leva o Ca além da meta. Use um calcário dolomítico, com mais MgO, ou aumente a meta de Ca.',
+    mgTargetMet:
+      'O Mg já atinge a meta, e os dois calcários fornecem mais. Aumente a meta de Mg ou use a saturação por bases.',
+    caTargetMet:
+      'O Ca já atinge a meta, e os dois calcários fornecem mais. Aumente a meta de Ca ou use a saturação por bases.',
     invalidTargets: 'Confira os valores',
     saturationSum:
       'O K ocupa {{kSaturation}}% da CTC, e com as metas de Ca e Mg a soma passa de 100%. Reduza uma das metas.',
