@@ -1,5 +1,4 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -10,11 +9,11 @@ import { RootNavigator } from './screens/navigation/RootNavigator';
 import { FailureScreen } from './screens/startup/FailureScreen';
 import { RenderErrorBoundary } from './screens/startup/RenderErrorBoundary';
 import { StartupScreen } from './screens/startup/StartupScreen';
+import { usePhoneLocale } from './screens/startup/usePhoneLocale';
 import { useStartup } from './screens/startup/useStartup';
 import type { Services } from './services/platform/services';
 import { ServicesContext } from './services/platform/useServices';
 import { StoresContext, useSettings } from './store/hooks';
-import { matchLanguage } from './utils/i18n/language';
 import { getLocale } from './utils/i18n/locale';
 import { LocaleContext, useLocale } from './utils/i18n/useLocale';
 
@@ -34,10 +33,7 @@ function LoadedApp() {
 export function App({ services }: { services: Services }) {
   const startup = useStartup(services);
   const colorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const phoneLocale = useMemo(
-    () => getLocale(matchLanguage(services.getLanguageTags())),
-    [services],
-  );
+  const phoneLocale = usePhoneLocale(services);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

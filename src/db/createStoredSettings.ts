@@ -61,9 +61,5 @@ export function createStoredSettings(keyValueStore: KeyValueStore): StoredValue<
         await removeInactiveSignatures(activeKey);
       }
     },
-    async remove() {
-      await storedRecord.remove();
-      await removeInactiveSignatures(undefined);
-    },
   };
 }

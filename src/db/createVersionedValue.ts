@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { NewerDataError } from '../services/platform/NewerDataError';
-import type { StoredValue } from '../services/platform/settingsStorage';
+import type { RemovableValue } from '../services/platform/settingsStorage';
 import type { KeyValueStore } from './keyValueStore';
 
 interface ValueFormat<Value> {
@@ -16,7 +16,7 @@ const envelopeSchema = z.object({ version: z.int().positive(), value: z.unknown(
 export function createVersionedValue<Value>(
   keyValueStore: KeyValueStore,
   { key, version, schema }: ValueFormat<Value>,
-): StoredValue<Value> {
+): RemovableValue<Value> {
   return {
     async read() {
       const json = await keyValueStore.getItem(key);

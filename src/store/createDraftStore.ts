@@ -1,8 +1,9 @@
-import type { StoredValue } from '../services/platform/settingsStorage';
+import type { RemovableValue } from '../services/platform/settingsStorage';
 import type { EditorDraft } from '../services/records/editorDraft';
+import { readDisposableValue } from './readDisposableValue';
 
-export async function createDraftStore(storedDraft: StoredValue<EditorDraft>) {
-  let currentDraft = await storedDraft.read();
+export async function createDraftStore(storedDraft: RemovableValue<EditorDraft>) {
+  let currentDraft = await readDisposableValue(storedDraft);
 
   function setDraft(draft: EditorDraft | undefined): void {
     currentDraft = draft;

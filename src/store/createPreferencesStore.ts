@@ -2,9 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import type { StoredValue } from '../services/platform/settingsStorage';
 import { DEFAULT_PREFERENCES, type Preferences } from '../services/records/preferences';
+import { readDisposableValue } from './readDisposableValue';
 
 export async function createPreferencesStore(storedPreferences: StoredValue<Preferences>) {
-  const initialPreferences = (await storedPreferences.read()) ?? DEFAULT_PREFERENCES;
+  const initialPreferences = (await readDisposableValue(storedPreferences)) ?? DEFAULT_PREFERENCES;
   const store = createStore<Preferences>(() => initialPreferences);
 
   function rememberPreferences(changes: Partial<Preferences>): void {

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { FileStorage } from '../services/platform/files';
 import type { Repository } from '../services/platform/repository';
+import { isBasedOnEarlierValues } from '../services/records/getAnalysisFingerprint';
 import type { Calculation, LimingRecommendation } from '../services/records/recommendation';
 import type { Sample } from '../services/records/sample';
 import { createId } from '../utils/createId';
@@ -21,18 +22,32 @@ async function readSamplesState(repository: Repository): Promise<SamplesState> {
   return { samples, currentLimings: Object.fromEntries(entries) };
 }
 
-/** Each action rejects, leaving the state as it was, when its write fails. */
+/** Replaces or adds `sample`, in the order of `Repository.listSamples`. */
+function insertSample(samples: readonly Sample[], sample: Sample): Sample[] {
+  const isNew = samples.every(({ id }) => id !== sample.id);
+  const nextSamples = isNew
+    ? [sample, ...samples]
+    : samples.map((current) => (current.id === sample.id ? sample : current));
+  return nextSamples.sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+}
+
+/**
+ * Each action rejects, leaving the state as it was, when its write fails. None reads after its
+ * write, because a failed read would report a stored change as lost.
+ */
 export async function createSamplesStore(repository: Repository, fileStorage: FileStorage) {
   const initialState = await readSamplesState(repository);
   const store = createStore<SamplesState>(() => initialState);
 
-  async function reloadSamples(): Promise<void> {
-    store.setState(await readSamplesState(repository));
-  }
-
   async function saveSample(sample: Sample): Promise<void> {
+    const currentLiming = await repository.findCurrentLiming(sample);
     await repository.saveSample(sample);
-    await reloadSamples();
+    store.setState(({ samples, currentLimings }) => ({
+      samples: insertSample(samples, sample),
+      currentLimings: { ...currentLimings, [sample.id]: currentLiming },
+    }));
   }
 
   async function deleteSample(sampleId: string): Promise<void> {
@@ -41,7 +56,10 @@ export async function createSamplesStore(repository: Repository, fileStorage: Fi
     const reports = await repository.listReports(sampleId);
     await Promise.all(reports.map((report) => fileStorage.deleteFile(report.pdfUri)));
     await repository.deleteSample(sampleId);
-    await reloadSamples();
+    store.setState(({ samples, currentLimings }) => ({
+      samples: samples.filter(({ id }) => id !== sampleId),
+      currentLimings: { ...currentLimings, [sampleId]: undefined },
+    }));
   }
 
   /** Resolves the id of the new recommendation. */
@@ -49,8 +67,17 @@ export async function createSamplesStore(repository: Repository, fileStorage: Fi
     const id = createId();
     const sampleId = calculation.inputs.sample.id;
     const createdAt = new Date().toISOString();
-    await repository.insertRecommendation({ ...calculation, id, sampleId, createdAt });
-    await reloadSamples();
+    const recommendation = { ...calculation, id, sampleId, createdAt };
+    await repository.insertRecommendation(recommendation);
+    const { samples, currentLimings } = store.getState();
+    const sample = samples.find((candidate) => candidate.id === sampleId);
+    if (
+      sample &&
+      recommendation.kind === 'liming' &&
+      !isBasedOnEarlierValues(recommendation, sample)
+    ) {
+      store.setState({ currentLimings: { ...currentLimings, [sampleId]: recommendation } });
+    }
     return id;
   }
 

@@ -4,7 +4,7 @@ import { createPreferencesStore } from './createPreferencesStore';
 import { createSamplesStore } from './createSamplesStore';
 import { createSettingsStore } from './createSettingsStore';
 
-/** Reads everything that the first screen needs. Rejects when any stored data is unreadable. */
+/** Reads everything that the first screen needs. Rejects when the database or the settings are unreadable. */
 export async function loadStores({ openRepository, settingsStorage, fileStorage }: Services) {
   const [settings, preferences, draft] = await Promise.all([
     createSettingsStore(settingsStorage.settings),

@@ -48,6 +48,19 @@ test('a failed load can be retried', async () => {
   expect(await screen.findByRole('button', { name: 'New report' })).toBeOnTheScreen();
 });
 
+test('Retry shows that it is loading again', async () => {
+  const { repository } = await openSample();
+  jest
+    .spyOn(repository, 'findHistoryEntry')
+    .mockRejectedValueOnce(new Error('I/O error.'))
+    .mockReturnValueOnce(new Promise(() => {}));
+  await pressButton(HISTORY_ROW_NAME);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('progressbar')).toBeOnTheScreen();
+});
+
 test('a recommendation that no longer exists says that its sample was deleted', async () => {
   const { repository } = await openSample();
   await repository.deleteSample('sample-1');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import appConfig from '../../app.json';
 import { CANONICAL_UNITS, UNIT_PRESETS } from '../../src/services/soil/units';
@@ -15,6 +15,13 @@ describe('language', () => {
     await openSettings();
     await pressRadio('Português');
     expect(await screen.findByRole('heading', { name: 'Ajustes' })).toBeOnTheScreen();
+  });
+
+  test('takes a choice that is made while the previous one is being saved', async () => {
+    await openSettings();
+    const radios = ['Português', 'English'].map((name) => screen.getByRole('radio', { name }));
+    await act(async () => radios.forEach((radio) => fireEvent.press(radio)));
+    expect(screen.getByRole('radio', { name: 'English' })).toBeChecked();
   });
 
   test('stays as it was when storage is full', async () => {

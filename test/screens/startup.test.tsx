@@ -1,4 +1,5 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from '../../src/App';
 import { NewerDataError } from '../../src/services/platform/NewerDataError';
@@ -17,6 +18,16 @@ test('holds the splash screen while the database opens', async () => {
 
 test('follows the language of the phone', async () => {
   await renderApp({ services: createFakeServices({ languageTags: ['es-AR', 'pt-BR'] }) });
+
+  expect(screen.getByText('Tabelas')).toBeOnTheScreen();
+});
+
+test('follows a language that changed while the app was in the background', async () => {
+  const addEventListener = jest.spyOn(AppState, 'addEventListener');
+  const services = await renderApp();
+  jest.spyOn(services, 'getLanguageTags').mockReturnValue(['pt-BR']);
+
+  act(() => addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
 
   expect(screen.getByText('Tabelas')).toBeOnTheScreen();
 });

@@ -1,4 +1,6 @@
+import { NewerDataError } from '../../src/services/platform/NewerDataError';
 import type { EditorDraft } from '../../src/services/records/editorDraft';
+import { DEFAULT_PREFERENCES } from '../../src/services/records/preferences';
 import { DEFAULT_SETTINGS } from '../../src/services/records/settings';
 import { CANONICAL_UNITS } from '../../src/services/soil/units';
 import { loadStores } from '../../src/store/loadStores';
@@ -31,6 +33,21 @@ test('rejects when the settings are unreadable', async () => {
   await expect(loadStores(services)).rejects.toThrow();
 });
 
+test('starts with the default preferences when the stored ones are unreadable', async () => {
+  services.keyValueStore.items.set('preferences', 'corrupt');
+  expect((await loadStores(services)).preferences.store.getState()).toEqual(DEFAULT_PREFERENCES);
+});
+
+test('starts without a draft when the stored one is unreadable', async () => {
+  services.keyValueStore.items.set('editorDraft', 'corrupt');
+  expect((await loadStores(services)).draft.getDraft()).toBeUndefined();
+});
+
+test.each(['preferences', 'editorDraft'])('rejects a newer version of %s', async (key) => {
+  services.keyValueStore.items.set(key, JSON.stringify({ version: 99, value: {} }));
+  await expect(loadStores(services)).rejects.toThrow(NewerDataError);
+});
+
 describe('settings', () => {
   test('start as the defaults', async () => {
     const { settings } = await loadStores(services);
@@ -42,6 +59,15 @@ describe('settings', () => {
     await Promise.all([saveSettings({ language: 'pt' }), saveSettings({ technicianReg: '123' })]);
     const { settings } = await loadStores(services);
     expect(settings.store.getState()).toMatchObject({ language: 'pt', technicianReg: '123' });
+  });
+
+  test('derive a change from the result of the save before it', async () => {
+    const { store, actions } = (await loadStores(services)).settings;
+    await Promise.all([
+      actions.saveSettings({ technicianReg: 'CREA' }),
+      actions.saveSettings(({ technicianReg }) => ({ technicianReg: `${technicianReg} 123` })),
+    ]);
+    expect(store.getState().technicianReg).toBe('CREA 123');
   });
 
   test('stay as they were when a save fails', async () => {

@@ -61,3 +61,18 @@ test('keeps a sample whose PDF file cannot be deleted', async () => {
   await expect(actions.deleteSample(sample.id)).rejects.toThrow('I/O error.');
   expect(await repository.listSamples()).toEqual([sample]);
 });
+
+test('resolves a stored recommendation although reads fail', async () => {
+  const { store, actions, repository } = await createSeededStore();
+  jest.spyOn(repository, 'listSamples').mockRejectedValue(new Error('I/O error.'));
+  jest.spyOn(repository, 'findCurrentLiming').mockRejectedValue(new Error('I/O error.'));
+  const id = await actions.saveRecommendation(liming);
+  expect(store.getState().currentLimings[sample.id]?.id).toBe(id);
+});
+
+test('stores nothing when the read before a save fails', async () => {
+  const { actions, repository } = await createSeededStore();
+  jest.spyOn(repository, 'findCurrentLiming').mockRejectedValue(new Error('I/O error.'));
+  await expect(actions.saveSample(buildSample({ id: 'new' }))).rejects.toThrow('I/O error.');
+  expect(await repository.listSamples()).toEqual([sample]);
+});

@@ -14,10 +14,10 @@ import { SPACING } from '../../components/theme/metrics';
 import { CONVERTIBLE_ATTRIBUTES } from '../../services/soil/conversion';
 import { findUnitPreset } from '../../services/soil/findUnitPreset';
 import { getUnitLabel, UNIT_PRESETS, UNIT_SYSTEMS } from '../../services/soil/units';
-import { useSettings, useSettingsActions } from '../../store/hooks';
+import { useSettings } from '../../store/hooks';
 import type { Locale } from '../../utils/i18n/locale';
 import { useLocale } from '../../utils/i18n/useLocale';
-import { useAsyncAction } from '../shared/useAsyncAction';
+import { useSettingsChoice } from '../shared/useSettingsChoice';
 import { AttributeUnitRow } from './AttributeUnitRow';
 
 function getPresetOptions({ t }: Locale) {
@@ -37,11 +37,11 @@ export function DefaultUnitsScreen() {
   const locale = useLocale();
   const { t } = locale;
   const defaultUnits = useSettings((settings) => settings.defaultUnits);
-  const saving = useAsyncAction(useSettingsActions().saveSettings);
+  const { saveChoice, hasFailed } = useSettingsChoice();
   return (
     <Screen
       header={<ScreenHeader title={t('settings.units.title')} />}
-      footer={saving.hasFailed && <SaveErrorNotice />}
+      footer={hasFailed && <SaveErrorNotice />}
     >
       <Notice tone="info" message={t('settings.units.intro')} />
       <Section title={t('settings.units.presetSection')}>
@@ -50,7 +50,7 @@ export function DefaultUnitsScreen() {
             label={t('settings.units.presetSection')}
             options={getPresetOptions(locale)}
             value={findUnitPreset(defaultUnits)}
-            onChange={(system) => saving.runAction({ defaultUnits: UNIT_PRESETS[system] })}
+            onChange={(system) => saveChoice({ defaultUnits: UNIT_PRESETS[system] })}
           />
         </Card>
       </Section>
@@ -63,7 +63,9 @@ export function DefaultUnitsScreen() {
                 attribute={attribute}
                 unit={defaultUnits[attribute]}
                 onChange={(unit) =>
-                  saving.runAction({ defaultUnits: { ...defaultUnits, [attribute]: unit } })
+                  saveChoice((settings) => ({
+                    defaultUnits: { ...settings.defaultUnits, [attribute]: unit },
+                  }))
                 }
               />
             </Fragment>

@@ -6,9 +6,9 @@ import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
-import { useSettings, useSettingsActions } from '../../store/hooks';
+import { useSettings } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
-import { useAsyncAction } from '../shared/useAsyncAction';
+import { useSettingsChoice } from '../shared/useSettingsChoice';
 
 // Each language is named in itself, so that its speaker finds it whichever one is active.
 const LANGUAGE_OPTIONS = [
@@ -19,16 +19,16 @@ const LANGUAGE_OPTIONS = [
 export function LanguageSection() {
   const { t } = useLocale();
   const selectedLanguage = useSettings((settings) => settings.language);
-  const saving = useAsyncAction(useSettingsActions().saveSettings);
+  const { saveChoice, hasFailed } = useSettingsChoice();
   return (
     <Section title={t('settings.language.title')}>
-      {saving.hasFailed && <SaveErrorNotice />}
+      {hasFailed && <SaveErrorNotice />}
       <Card isFlush style={styles.card}>
         <RadioList
           label={t('settings.language.title')}
           options={[{ value: 'system', label: t('settings.language.system') }, ...LANGUAGE_OPTIONS]}
           value={selectedLanguage}
-          onChange={(language) => saving.runAction({ language })}
+          onChange={(language) => saveChoice({ language })}
         />
       </Card>
       <Text variant="caption" color="textSecondary" style={styles.hint}>

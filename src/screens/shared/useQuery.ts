@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 
-export type QueryState<Data> =
+type QueryState<Data> =
   { status: 'loading' } | { status: 'failed' } | { status: 'loaded'; data: Data };
 
 /**
@@ -13,6 +13,7 @@ export function useQuery<Data>(loadData: () => Promise<Data>) {
   const latestRequestRef = useRef<Promise<Data>>(null);
 
   const reload = useCallback(() => {
+    setState((current) => (current.status === 'failed' ? { status: 'loading' } : current));
     const request = loadData();
     latestRequestRef.current = request;
     const setStateIfLatest = (nextState: QueryState<Data>) => {
