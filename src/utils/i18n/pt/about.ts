@@ -23,7 +23,7 @@ export const about: Translation<typeof en> = {
     fertilityClasses: 'Classes de fertilidade',
     resinClasses: 'Classes de pH em CaCl₂ e P resina',
     cropTargets: 'Metas das culturas',
-    maxV: 'V máximo de cada cultura',
+    maxV: 'V máxima de cada cultura',
     notice:
       'Os coeficientes vêm de transcrições dessas obras. A ficha de cada método informa até onde foram conferidos. Cada recomendação é de responsabilidade do técnico que a assina.',
   },

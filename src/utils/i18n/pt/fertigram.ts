@@ -57,7 +57,7 @@ export const fertigram: Translation<typeof en> = {
     remainingP: 'Mehlich-1, P remanescente {{range}}\n{{source}}',
   },
   meaning: {
-    pH: 'Solo ácido libera alumínio tóxico e retém nutrientes; pH alto demais indisponibiliza micronutrientes.',
+    pH: 'Solo ácido libera alumínio tóxico e reduz a disponibilidade de nutrientes; pH alto demais indisponibiliza micronutrientes.',
     P: 'O fósforo impulsiona o enraizamento inicial, a floração e a formação dos grãos.',
     K: 'O potássio regula o uso da água e o enchimento de grãos e frutos.',
     Ca: 'As raízes só crescem onde há cálcio, e o calcário é a sua principal fonte.',

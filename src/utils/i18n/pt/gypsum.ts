@@ -4,14 +4,14 @@ import type { Translation } from '../translation';
 export const gypsum: Translation<typeof en> = {
   title: 'Gessagem',
   resultTitle: 'Necessidade de gesso · {{method}}',
-  estimateTitle: 'Estimativa da camada {{layer}} · {{method}}',
-  subsoilLayer: 'camada 20–40 cm',
+  estimateTitle: 'Estimativa da camada de {{layer}} · {{method}}',
+  subsoilLayer: 'camada de 20–40 cm',
   indicated: 'Gessagem indicada',
   notAssessed: 'Subsolo não avaliado',
   notIndicatedNote: 'não indicada',
   estimateNotice:
     'Só a camada de 20–40 cm diz se o gesso deve ser aplicado. Sem ela, estas doses são estimativas.',
-  addSubsoil: 'Informar subsolo',
+  addSubsoil: 'Informar valores do subsolo',
   missingSubsoilInputs: 'Falta informar {{inputs}} em 20–40 cm',
   cropCycle: { label: 'Ciclo da cultura', annual: 'Anual', perennial: 'Perene' },
   cropCycleNote: { annual: 'cultura anual', perennial: 'cultura perene' },

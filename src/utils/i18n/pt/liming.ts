@@ -4,7 +4,7 @@ import type { Translation } from '../translation';
 export const liming: Translation<typeof en> = {
   title: 'Calagem',
   resultTitle: 'Necessidade de calagem · {{method}}',
-  layer: 'camada {{layer}}',
+  layer: 'camada de {{layer}}',
   gauge: { now: 'V atual', after: 'após', cropMax: 'máx. cultura', generalMax: 'máx.' },
   crop: 'Cultura',
   field: {
@@ -20,7 +20,7 @@ export const liming: Translation<typeof en> = {
   balancePrnt:
     'Este método não usa V2. Ele usa o PRNT de cada calcário, definido abaixo: {{first}}% e {{second}}%.',
   depth: {
-    label: 'Profundidade de aplicação',
+    label: 'Incorporação',
     surface: 'Superfície',
     incorporated: '{{depth}} cm',
   },

@@ -2,7 +2,7 @@ import type { report as en } from '../en/report';
 import type { Translation } from '../translation';
 
 const FURROW_UNITS =
-  'L e P são as medidas do sulco em dm, a camada está em cm e n é o comprimento em m.';
+  'L e Prof são as medidas do sulco em dm, a camada está em cm e n é o comprimento em m.';
 
 export const report: Translation<typeof en> = {
   kind: { liming: 'Calagem', gypsum: 'Gessagem' },
@@ -122,12 +122,12 @@ export const report: Translation<typeof en> = {
     },
     units: {
       soil: 'O cálculo usa cátions em cmolc/dm³, K em mg/dm³ e argila em %.',
-      pit: 'C, L e P são as medidas da cova em dm, a camada está em cm e n é o número de covas.',
+      pit: 'C, L e Prof são as medidas da cova em dm, a camada está em cm e n é o número de covas.',
       furrowRect: FURROW_UNITS,
       furrowTri: FURROW_UNITS,
       plant:
-        'A copa está em dm², a profundidade P em dm e a camada em cm; n é o número de plantas.',
-      area: 'A profundidade P e a camada estão em cm, a cobertura em % e a área em ha.',
+        'A copa está em dm², a profundidade Prof em dm e a camada em cm; n é o número de plantas.',
+      area: 'A profundidade Prof e a camada estão em cm, a superfície coberta SC em % e a área em ha.',
     },
     sources: 'Fontes',
     technician: 'Responsável técnico',

@@ -39,10 +39,10 @@ export const soil: Translation<typeof en> = {
   pHMethod: { water: 'em água', cacl2: 'em CaCl₂' },
   pExtractor: { mehlich1: 'Mehlich-1', resin: 'Resina' },
   texture: {
-    sandy: 'Arenosa',
+    sandy: 'Textura arenosa',
     medium: 'Textura média',
-    clayey: 'Argilosa',
-    veryClayey: 'Muito argilosa',
+    clayey: 'Textura argilosa',
+    veryClayey: 'Textura muito argilosa',
   },
   subsoil: 'Subsolo, 20–40 cm',
   layer: '0–{{depth}} cm',
