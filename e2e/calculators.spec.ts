@@ -19,11 +19,11 @@ test('acceptance 4: base saturation gives 2.40 t/ha, and 3.00 t/ha at PRNT 80', 
   const result = page.getByTestId('liming-result');
   await expect(page.getByRole('textbox', { name: 'Target V2' })).toHaveValue('70');
   await expect(page.getByRole('textbox', { name: 'PRNT' })).toHaveValue('100');
-  await expect(result).toContainText('2.40t/ha');
+  await expect(result).toContainText('2.40 t/ha');
 
   await page.getByRole('textbox', { name: 'PRNT' }).fill('80');
 
-  await expect(result).toContainText('3.00t/ha');
+  await expect(result).toContainText('3.00 t/ha');
 });
 
 test('acceptance 5: a soil above its target needs 0 t/ha', async ({ page, app }) => {

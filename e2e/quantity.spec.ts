@@ -26,7 +26,7 @@ test('acceptance 6: 2 t/ha over 10 ha is 20 t', async ({ page, app }) => {
 
   await expect(getField(page, 'Coverage')).toHaveValue('100');
   await expect(getField(page, 'Depth')).toHaveValue('20');
-  await expect(page.getByTestId('quantity-total')).toHaveText(/^Total product\s*20\s*t$/);
+  await expect(page.getByTestId('quantity-total')).toHaveText(/^Total product\s*20 t$/);
 });
 
 test('acceptance 7: 2 t/ha in a 4 × 4 × 4 dm pit is 64 g', async ({ page, app }) => {
@@ -35,5 +35,5 @@ test('acceptance 7: 2 t/ha in a 4 × 4 × 4 dm pit is 64 g', async ({ page, app 
   await page.getByRole('radio', { name: 'Pit' }).click();
   for (const name of ['Length', 'Width', 'Depth']) await getField(page, name).fill('4');
 
-  await expect(page.getByTestId('quantity-dose')).toHaveText(/^Dose\s*64\s*g per pit$/);
+  await expect(page.getByTestId('quantity-dose')).toHaveText(/^Dose\s*64 g per pit$/);
 });

@@ -31,7 +31,7 @@ test('acceptance 12: offline, a lab sheet in mmolc becomes a signed PDF of 1.60 
 
   await page.getByRole('button', { name: /^Liming/ }).click();
   await getTextbox(page, 'Target V2').fill('70');
-  await expect(page.getByTestId('liming-result')).toContainText('1.60t/ha');
+  await expect(page.getByTestId('liming-result')).toContainText('1.60 t/ha');
   await getButton(page, 'Calculate quantity').click();
   await getTextbox(page, 'Area').fill('10');
   await getButton(page, 'Save recommendation').click();

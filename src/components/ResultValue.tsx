@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
-import { SPACING } from './theme/metrics';
+import { getMaxFontScale, TEXT_VARIANTS } from './theme/typography';
 
 interface ResultValueProps {
   text: string;
@@ -19,19 +19,21 @@ export function ResultValue({
   color = 'textOnInverse',
 }: ResultValueProps) {
   const isLarge = variant === 'result' || variant === 'resultSmall';
+  // Nested text shares the line, so the unit takes the number's line height and scaling limit.
+  const { fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return (
-    <View accessible style={[styles.row, { columnGap: isLarge ? SPACING.sm : SPACING.xs }]}>
-      <Text variant={variant} color={color} style={styles.number}>
-        {text}
-      </Text>
-      <Text variant={isLarge ? 'body' : 'small'} color="textSecondaryOnInverse">
+    <Text variant={variant} color={color} style={styles.value}>
+      {text}{' '}
+      <Text
+        variant={isLarge ? 'body' : 'small'}
+        color="textSecondaryOnInverse"
+        style={{ lineHeight }}
+        maxFontSizeMultiplier={getMaxFontScale(fontSize)}
+      >
         {unit}
       </Text>
-    </View>
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
-  number: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ value: { flexShrink: 1 } });

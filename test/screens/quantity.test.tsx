@@ -34,7 +34,7 @@ test('shows the dose once the sizes are typed, while the total waits for the cou
 
   fillPitSizes('4');
 
-  expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose64g per pit');
+  expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose64 g per pit');
   expect(screen.queryByText('Total product')).not.toBeOnTheScreen();
 });
 
@@ -54,7 +54,7 @@ test('offers to read oversized sizes as cm', async () => {
 
   await pressButton('These sizes are in cm');
 
-  expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose64g per pit');
+  expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose64 g per pit');
 });
 
 test('names the sizes that it converted beside one that it read as cm', async () => {
@@ -74,7 +74,7 @@ test('offers to read a very small crown as m²', async () => {
 
   await pressButton('The crown area is in m²');
 
-  expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose600g per plant');
+  expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose600 g per plant');
 });
 
 test('keeps the unit when the mode changes', async () => {
@@ -85,7 +85,7 @@ test('keeps the unit when the mode changes', async () => {
   fillField('Width', '10');
   fillField('Depth', '10');
 
-  expect(screen.getByTestId('quantity-dose')).toHaveTextContent(/^Dose10(\.0)?g per metre/);
+  expect(screen.getByTestId('quantity-dose')).toHaveTextContent(/^Dose10(\.0)? g per metre/);
 });
 
 test('warns when the area dose exceeds the limit of the crop', async () => {
@@ -103,7 +103,7 @@ test('keeps a furrow’s sizes when its shape changes', async () => {
 
   await pressRadio('Triangular furrow');
 
-  expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose60g per metre');
+  expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose60 g per metre');
 });
 
 test('remembers the mode', async () => {
