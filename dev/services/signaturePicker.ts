@@ -1,8 +1,4 @@
-import {
-  MAX_SIGNATURE_HEIGHT_PX,
-  MAX_SIGNATURE_WIDTH_PX,
-  type SignaturePicker,
-} from '../../src/services/platform/signature';
+import { fitSignatureSize, type SignaturePicker } from '../../src/services/platform/signature';
 import { isFaultActive } from '../previewState';
 
 function chooseImageFile(): Promise<File | undefined> {
@@ -16,14 +12,7 @@ function chooseImageFile(): Promise<File | undefined> {
 
 async function scaleToDataUri(file: File): Promise<string> {
   const image = await createImageBitmap(file);
-  const scale = Math.min(
-    1,
-    MAX_SIGNATURE_WIDTH_PX / image.width,
-    MAX_SIGNATURE_HEIGHT_PX / image.height,
-  );
-  const canvas = document.createElement('canvas');
-  canvas.width = Math.max(1, Math.round(image.width * scale));
-  canvas.height = Math.max(1, Math.round(image.height * scale));
+  const canvas = Object.assign(document.createElement('canvas'), fitSignatureSize(image));
   canvas.getContext('2d')?.drawImage(image, 0, 0, canvas.width, canvas.height);
   return canvas.toDataURL(file.type === 'image/jpeg' ? 'image/jpeg' : 'image/png');
 }

@@ -27,13 +27,13 @@ async function openLiming(
     samples: [sample],
     preferences: { limingForm: { ...COFFEE_FORM, ...changes } },
   });
-  await openCalculator(page, sample, t('samples.tile.liming'));
+  await openCalculator(page, sample, t('liming.title'));
   await expect(page.getByTestId('liming-result')).toBeVisible();
 }
 
 async function openGypsum({ page, app, t }: SceneContext, sample: Sample, options?: OpenOptions) {
   await app.open({ samples: [sample], ...options });
-  await openCalculator(page, sample, t('samples.tile.gypsum'));
+  await openCalculator(page, sample, t('gypsum.title'));
   await expect(page.getByTestId('gypsum-result')).toBeVisible();
 }
 

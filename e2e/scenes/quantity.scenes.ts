@@ -30,7 +30,7 @@ async function openQuantity(
 }
 
 const pressSave = ({ page, t }: SceneContext) =>
-  page.getByRole('button', { name: t('quantity.save') }).click();
+  page.getByRole('button', { name: t('calculator.save') }).click();
 
 defineScene('quantity-pit-empty', (context) => openQuantity(context, 'pit'));
 

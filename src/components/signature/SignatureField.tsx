@@ -2,17 +2,18 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_SIGNATURE_BYTES } from '../../services/platform/signature';
 import { useServices } from '../../services/platform/useServices';
-import { pickSignatureImage } from '../../services/report/pickSignatureImage';
+import { pickSignatureImage } from '../../services/platform/pickSignatureImage';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { Button } from '../Button';
 import { Field } from '../fields/Field';
 import { IconButton } from '../IconButton';
 import { LIGHT_COLORS } from '../theme/colors';
 import { RADII, SPACING } from '../theme/metrics';
+import { SignatureImage } from './SignatureImage';
 import { SignaturePad } from './SignaturePad';
 import type { SignatureInput } from './useSignatureInput';
 
@@ -47,11 +48,9 @@ export function SignatureField({ input, hint }: SignatureFieldProps) {
         {imageDataUri === undefined ? (
           <SignaturePad strokes={strokes} onStrokeEnd={input.addStroke} svgRef={svgRef} />
         ) : (
-          <Image
-            accessible
-            accessibilityLabel={t('report.signature.image')}
-            source={{ uri: imageDataUri }}
-            resizeMode="contain"
+          <SignatureImage
+            dataUri={imageDataUri}
+            label={t('report.signature.image')}
             style={styles.image}
           />
         )}

@@ -1,4 +1,5 @@
 import { LIGHT_RATING_COLORS } from '../../services/fertility/rating';
+import { SOIL_LAYER_COLORS, TOPSOIL_COLOR } from '../../utils/soilColors';
 
 const SHARED_COLORS = {
   textOnInverse: '#FFFFFF',
@@ -6,8 +7,8 @@ const SHARED_COLORS = {
   trackOnInverse: '#57412F',
   positiveOnInverse: '#7FD0A0',
   accent: '#F2B441',
-  topsoil: '#2A1A12',
-  soilLayers: ['#6B3018', '#B5502A', '#E39A45'],
+  topsoil: TOPSOIL_COLOR,
+  soilLayers: SOIL_LAYER_COLORS,
   signatureInk: '#14307A',
   ground: '#5A3A26',
   limestone: '#F1E3D0',

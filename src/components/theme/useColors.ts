@@ -2,7 +2,7 @@ import { createContext, use } from 'react';
 
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 export const ColorSchemeContext = createContext<ColorScheme>('light');
 

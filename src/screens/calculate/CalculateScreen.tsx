@@ -1,5 +1,5 @@
 import { HeaderSurface } from '../../components/screen/HeaderSurface';
-import { TabHero } from '../../components/screen/TabHeader';
+import { TabHero } from '../../components/screen/TabHero';
 import { usePreferences, useSamples } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { GypsumCalculator } from '../gypsum/GypsumCalculator';

@@ -13,12 +13,12 @@ import { formatLayer } from '../../services/text/formatAmounts';
 import { formatMethodName } from '../../services/text/formatMethod';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { NeedHeadline } from '../shared/calculation/NeedHeadline';
-import type { Outcome } from '../shared/calculation/outcome';
+import type { MethodOutcome } from '../shared/calculation/methodOutcome';
 
 interface GypsumResultCardProps {
   sample: Sample;
   methodId: GypsumMethodId;
-  outcome: Outcome<GypsumCalculation>;
+  outcome: MethodOutcome<GypsumCalculation>;
 }
 
 function IndicationChip({ indication }: { indication: GypsumIndication }) {

@@ -11,7 +11,7 @@ import { formatList } from '../../utils/i18n/formatList';
 import type { Locale } from '../../utils/i18n/locale';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { describeInvalidCec, type Blocker } from '../shared/calculation/blocker';
-import type { Outcome } from '../shared/calculation/outcome';
+import type { MethodOutcome } from '../shared/calculation/methodOutcome';
 
 function describeMissingInputs(
   { missingFields, layer }: MissingGypsumInputs,
@@ -31,7 +31,7 @@ export function useGypsumOutcomes(sample: Sample, cropCycle: CropCycle) {
   const locale = useLocale();
   return useMemo(
     () =>
-      createRecord(GYPSUM_METHOD_IDS, (methodId): Outcome<GypsumCalculation> => {
+      createRecord(GYPSUM_METHOD_IDS, (methodId): MethodOutcome<GypsumCalculation> => {
         const request = { methodId, analysis: sample.analysis, subsoil: sample.subsoil, cropCycle };
         const result = calculateGypsumNeed(request);
         switch (result.status) {

@@ -7,7 +7,8 @@ import { ValueRow } from '../../components/ValueRow';
 import { LIMESTONE_FIELDS } from '../../services/liming/limingForm';
 import { formatNeed } from '../../services/text/formatAmounts';
 import { useLocale } from '../../utils/i18n/useLocale';
-import { InputRow, LimingInput } from './LimingInput';
+import { InputRow } from './InputRow';
+import { LimingInput } from './LimingInput';
 
 const LIMESTONE_PROPERTIES = ['caoPct', 'mgoPct', 'prnt'] as const;
 

@@ -1,6 +1,7 @@
 import type { TargetField } from '../../services/liming/limingRequest';
 import { useLocale } from '../../utils/i18n/useLocale';
-import { InputRow, LimingInput } from './LimingInput';
+import { InputRow } from './InputRow';
+import { LimingInput } from './LimingInput';
 
 const MIN_FIELD_WIDTH = 152;
 

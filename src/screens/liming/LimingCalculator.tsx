@@ -6,6 +6,7 @@ import { useFieldFocus } from '../../components/fields/useFieldFocus';
 import { Screen } from '../../components/screen/Screen';
 import { LIMING_FIELDS } from '../../services/liming/limingForm';
 import { LIMING_METHOD_IDS, type LimingMethodId } from '../../services/liming/limingRequest';
+import { LIMING_METHOD_DEFS } from '../../services/liming/methodDefs';
 import type { Sample } from '../../services/records/sample';
 import { formatLayer } from '../../services/text/formatAmounts';
 import { useLocale } from '../../utils/i18n/useLocale';
@@ -15,7 +16,7 @@ import { MethodInfoRow } from '../shared/calculation/MethodInfoRow';
 import { MethodList } from '../shared/calculation/MethodList';
 import { useLimingFormActions } from '../shared/useLimingFormActions';
 import { useSaveRecommendation } from '../shared/useSaveRecommendation';
-import { FieldFocusContext } from './LimingInput';
+import { FieldFocusContext } from './fieldFocusContext';
 import { LimingResultCard } from './LimingResultCard';
 import { LimingSummary } from './LimingSummary';
 import { MethodOptions } from './MethodOptions';
@@ -50,7 +51,7 @@ export function LimingCalculator({
   }
 
   const getLayerNote = (id: LimingMethodId) =>
-    id === 'incaper2013' ? formatLayer(form.layerDepthCm, locale) : undefined;
+    LIMING_METHOD_DEFS[id].hasApplicationDepth ? formatLayer(form.layerDepthCm, locale) : undefined;
 
   return (
     <FieldFocusContext value={fieldProps}>

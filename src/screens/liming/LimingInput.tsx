@@ -1,24 +1,16 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
 
 import { TextField } from '../../components/fields/TextField';
-import type { useFieldFocus } from '../../components/fields/useFieldFocus';
-import { SPACING } from '../../components/theme/metrics';
 import {
   getFieldText,
   validateLimingField,
   type LimingField,
 } from '../../services/liming/limingForm';
 import { usePreferences } from '../../store/hooks';
-import { createRequiredContext } from '../../utils/createRequiredContext';
 import { formatNumberError } from '../../utils/i18n/formatNumberError';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { useLimingFormActions } from '../shared/useLimingFormActions';
-
-type FieldFocusProps = ReturnType<typeof useFieldFocus<LimingField>>['fieldProps'];
-
-export const [FieldFocusContext, useFieldFocusProps] =
-  createRequiredContext<FieldFocusProps>('FieldFocusContext');
+import { useFieldFocusProps } from './fieldFocusContext';
 
 interface LimingInputProps {
   field: LimingField;
@@ -52,12 +44,4 @@ export const LimingInput = memo(function LimingInput({
       style={{ flexGrow: 1, flexBasis: minWidth }}
     />
   );
-});
-
-export function InputRow({ children }: { children: ReactNode }) {
-  return <View style={styles.row}>{children}</View>;
-}
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

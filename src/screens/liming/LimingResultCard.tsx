@@ -12,13 +12,13 @@ import { formatLayer } from '../../services/text/formatAmounts';
 import { formatMethodName } from '../../services/text/formatMethod';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { NeedHeadline } from '../shared/calculation/NeedHeadline';
-import type { Outcome } from '../shared/calculation/outcome';
+import type { MethodOutcome } from '../shared/calculation/methodOutcome';
 import { SaturationGauge } from './SaturationGauge';
 
 interface LimingResultCardProps {
   sample: Sample;
   form: LimingForm;
-  outcome: Outcome<LimingCalculation>;
+  outcome: MethodOutcome<LimingCalculation>;
 }
 
 export function LimingResultCard({ sample, form, outcome }: LimingResultCardProps) {

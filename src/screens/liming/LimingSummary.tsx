@@ -8,11 +8,11 @@ import type { LimingCalculation } from '../../services/records/recommendation';
 import { formatLayer, formatNeed } from '../../services/text/formatAmounts';
 import { formatMethodName } from '../../services/text/formatMethod';
 import { useLocale } from '../../utils/i18n/useLocale';
-import type { Outcome } from '../shared/calculation/outcome';
+import type { MethodOutcome } from '../shared/calculation/methodOutcome';
 
 interface LimingSummaryProps {
   methodId: LimingMethodId;
-  outcome: Outcome<LimingCalculation>;
+  outcome: MethodOutcome<LimingCalculation>;
 }
 
 /** Repeats the result above the keyboard, which can push the result card out of view. */

@@ -33,12 +33,8 @@ function DepthControl({ layerDepthCm }: { layerDepthCm: number }) {
 
 /** The inputs that the selected method takes besides V2 and PRNT. */
 export function MethodOptions({ form, need }: { form: LimingForm; need?: LimingNeed }) {
-  switch (form.methodId) {
-    case 'caMgBalance':
-      return <BalanceFields dosesTha={need?.limestoneDosesTha} />;
-    case 'incaper2013':
-      return <DepthControl layerDepthCm={form.layerDepthCm} />;
-    default:
-      return <CationTargetFields fields={LIMING_METHOD_DEFS[form.methodId].targetFields} />;
-  }
+  const { hasApplicationDepth, targetFields } = LIMING_METHOD_DEFS[form.methodId];
+  if (form.methodId === 'caMgBalance') return <BalanceFields dosesTha={need?.limestoneDosesTha} />;
+  if (hasApplicationDepth) return <DepthControl layerDepthCm={form.layerDepthCm} />;
+  return <CationTargetFields fields={targetFields} />;
 }

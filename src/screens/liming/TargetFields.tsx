@@ -19,7 +19,8 @@ import { formatList } from '../../utils/i18n/formatList';
 import type { Locale } from '../../utils/i18n/locale';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { useLimingFormActions } from '../shared/useLimingFormActions';
-import { InputRow, LimingInput } from './LimingInput';
+import { InputRow } from './InputRow';
+import { LimingInput } from './LimingInput';
 
 /** An edited target is remembered, so it must not pass for the crop table's on the next sample. */
 function EditedTargets({ crop, fields }: { crop: Crop; fields: TargetField[] }) {

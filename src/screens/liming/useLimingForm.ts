@@ -4,7 +4,9 @@ import { useSyncExternalStore } from 'react';
 import type { LimingForm } from '../../services/liming/limingForm';
 import { useStores } from '../../store/hooks';
 
-const ignoreChanges = () => () => undefined;
+function subscribeToNothing(): () => void {
+  return () => undefined;
+}
 
 /**
  * Follows the form only while the screen has the focus. The Calculate tab stays mounted under the
@@ -14,7 +16,7 @@ export function useLimingForm(): LimingForm {
   const { store } = useStores().preferences;
   const isFocused = useIsFocused();
   return useSyncExternalStore(
-    isFocused ? store.subscribe : ignoreChanges,
+    isFocused ? store.subscribe : subscribeToNothing,
     () => store.getState().limingForm,
   );
 }

@@ -8,7 +8,7 @@ import type { LimingCalculation } from '../../services/records/recommendation';
 import type { Sample } from '../../services/records/sample';
 import { createRecord } from '../../utils/createRecord';
 import { useLocale } from '../../utils/i18n/useLocale';
-import type { Outcome } from '../shared/calculation/outcome';
+import type { MethodOutcome } from '../shared/calculation/methodOutcome';
 import { describeLimingBlocker } from './describeLimingBlocker';
 
 /** Runs every method on the sample and the form. */
@@ -16,7 +16,7 @@ export function useLimingOutcomes(form: LimingForm, sample: Sample) {
   const locale = useLocale();
   return useMemo(
     () =>
-      createRecord(LIMING_METHOD_IDS, (methodId): Outcome<LimingCalculation> => {
+      createRecord(LIMING_METHOD_IDS, (methodId): MethodOutcome<LimingCalculation> => {
         const inputs = buildLimingInputs({ ...form, methodId }, sample);
         const result = calculateLimingNeed(inputs.request);
         return result.status === 'calculated'

@@ -7,6 +7,7 @@ import { ValueRow } from '../../components/ValueRow';
 import type { LimingRequest } from '../../services/liming/limingRequest';
 import type { QuantityResult } from '../../services/quantity/quantityResult';
 import { formatDose, formatTotal } from '../../services/text/formatAmounts';
+import { formatComposition } from '../../services/text/formatLimestone';
 import { useLocale } from '../../utils/i18n/useLocale';
 
 interface LimestoneSharesProps {
@@ -17,12 +18,11 @@ interface LimestoneSharesProps {
 /** Each product's dose and total, when the need is a mix of two limestones. */
 export function LimestoneShares({ quantity, limestones }: LimestoneSharesProps) {
   const locale = useLocale();
-  const { t, formatNumber } = locale;
+  const { t } = locale;
   const { limestoneShares, doseUnit } = quantity;
   if (!limestoneShares || !limestones) return null;
 
   return ([0, 1] as const).map((index) => {
-    const { caoPct, mgoPct, prnt } = limestones[index];
     const { dose, totalProductKg } = limestoneShares[index];
     const formattedDose = formatDose(dose, doseUnit, locale);
     const total = totalProductKg === undefined ? undefined : formatTotal(totalProductKg, locale);
@@ -33,11 +33,7 @@ export function LimestoneShares({ quantity, limestones }: LimestoneSharesProps) 
             {t('calculation.limestone', { number: String(index + 1) })}
           </Text>
           <Text variant="caption" color="textSecondary" style={styles.composition}>
-            {t('quantity.composition', {
-              cao: formatNumber(caoPct),
-              mgo: formatNumber(mgoPct),
-              prnt: formatNumber(prnt),
-            })}
+            {formatComposition(limestones[index], locale)}
           </Text>
         </View>
         <ValueRow label={t('quantity.dose')} value={formattedDose.text} unit={formattedDose.unit} />

@@ -7,11 +7,13 @@ import { Card } from '../../components/Card';
 import { SaveErrorNotice } from '../../components/SaveErrorNotice';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
+import { LIMING_METHOD_DEFS } from '../../services/liming/methodDefs';
 import { calculateQuantity } from '../../services/quantity/calculateQuantity';
 import { buildGeometry, readValues } from '../../services/quantity/quantityForm';
 import type { LimingCalculation } from '../../services/records/recommendation';
 import { getAllSteps } from '../../services/records/getAllSteps';
 import { formatLayer, formatNeed } from '../../services/text/formatAmounts';
+import { formatPrnt } from '../../services/text/formatLimestone';
 import { joinValueAndUnit } from '../../services/text/formatSoilValue';
 import type { Locale } from '../../utils/i18n/locale';
 import { useLocale } from '../../utils/i18n/useLocale';
@@ -32,7 +34,7 @@ function formatSubtitle({ need, inputs }: LimingCalculation, locale: Locale): st
     formatLayer(need.layerDepthCm, locale),
     need.limestoneDosesTha || prnt === undefined
       ? locale.t('quantity.mix')
-      : locale.t('quantity.prnt', { prnt: locale.formatNumber(prnt) }),
+      : formatPrnt(prnt, locale),
   ].join(' · ');
 }
 
@@ -65,7 +67,7 @@ export function QuantityScreen({ route }: ScreenProps<'Quantity'>) {
         <>
           {saving.hasFailed && <SaveErrorNotice />}
           <Button
-            label={t('quantity.save')}
+            label={t('calculator.save')}
             icon={Check}
             isBusy={saving.isRunning}
             onPress={saveRecommendation}
@@ -78,7 +80,7 @@ export function QuantityScreen({ route }: ScreenProps<'Quantity'>) {
         <GeometryDiagram mode={mode} values={values} />
         <GeometryFields
           state={formState}
-          isDepthFixed={inputs.request.methodId === 'incaper2013'}
+          isDepthFixed={LIMING_METHOD_DEFS[inputs.request.methodId].hasApplicationDepth}
         />
       </Card>
       {quantity && <LimestoneShares quantity={quantity} limestones={inputs.request.limestones} />}

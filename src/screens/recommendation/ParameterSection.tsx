@@ -5,7 +5,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
 import type { Recommendation } from '../../services/records/recommendation';
-import { formatParameters } from '../../services/report/formatParameters';
+import { formatParameters } from '../../services/text/formatParameters';
 import { useLocale } from '../../utils/i18n/useLocale';
 
 export function ParameterSection({ recommendation }: { recommendation: Recommendation }) {

@@ -7,7 +7,7 @@ import { WarningList } from '../../components/calculation/WarningList';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import type { HistoryEntry } from '../../services/platform/repository';
-import { formatOutcome } from '../../services/report/formatOutcome';
+import { formatOutcome } from '../../services/text/formatOutcome';
 import { getAllSteps } from '../../services/records/getAllSteps';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { CriteriaSection } from '../shared/calculation/CriteriaSection';

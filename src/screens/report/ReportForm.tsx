@@ -56,7 +56,7 @@ export function ReportForm({ recommendation, onCreate }: ReportFormProps) {
           <TextField {...form.getFieldProps('sampleLabel')} placeholder={form.sampleCode} />
         </Card>
       </Section>
-      <Section title={t('report.form.technicianSection')}>
+      <Section title={t('settings.technician.title')}>
         <TechnicianFields form={form} />
       </Section>
       {form.discardDialog}

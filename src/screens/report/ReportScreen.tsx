@@ -1,19 +1,12 @@
-import { useCallback } from 'react';
-
-import { useRepository } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
 import { RecordQueryScreen } from '../shared/RecordQueryScreen';
+import { useHistoryEntryLoader } from '../shared/useHistoryEntryLoader';
 import { ReportForm } from './ReportForm';
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
-  const { recommendationId } = route.params;
   const { t } = useLocale();
-  const repository = useRepository();
-  const findEntry = useCallback(
-    () => repository.findHistoryEntry(recommendationId),
-    [repository, recommendationId],
-  );
+  const findEntry = useHistoryEntryLoader(route.params.recommendationId);
 
   function openPreview(reportId: string): void {
     // The user can leave while the PDF is being made. The report then waits in the history.

@@ -13,7 +13,7 @@ import { Touchable } from '../../components/Touchable';
 import { classifyFertility } from '../../services/fertility/classifyFertility';
 import {
   countClassifiedAttributes,
-  findLimitingAttributes,
+  countLimitingAttributes,
 } from '../../services/fertility/findLimitingAttributes';
 import { GYPSUM_METHOD_IDS } from '../../services/gypsum/gypsumRequest';
 import { LIMING_METHOD_IDS } from '../../services/liming/limingRequest';
@@ -49,8 +49,7 @@ function Tile({ icon, title, caption, onPress }: TileProps) {
 function formatLimitingCount({ analysis }: Sample, { t }: Locale): string {
   const fertility = classifyFertility(analysis);
   if (countClassifiedAttributes(fertility) === 0) return t('samples.tile.noClasses');
-  const { critical, poor } = findLimitingAttributes(fertility);
-  return t('samples.tile.limitingCount', { count: critical.length + poor.length });
+  return t('samples.tile.limitingCount', { count: countLimitingAttributes(fertility) });
 }
 
 export function ActionTiles({ sample }: { sample: Sample }) {
@@ -68,13 +67,13 @@ export function ActionTiles({ sample }: { sample: Sample }) {
       />
       <Tile
         icon={Mountain}
-        title={t('samples.tile.liming')}
+        title={t('liming.title')}
         caption={t('samples.tile.methodCount', { methodCount: LIMING_METHOD_IDS.length })}
         onPress={() => navigation.navigate('Liming', params)}
       />
       <Tile
         icon={Layers}
-        title={t('samples.tile.gypsum')}
+        title={t('gypsum.title')}
         caption={t('samples.tile.methodCount', { methodCount: GYPSUM_METHOD_IDS.length })}
         onPress={() => navigation.navigate('Gypsum', params)}
       />

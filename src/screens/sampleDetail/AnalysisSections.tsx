@@ -68,7 +68,7 @@ export function AnalysisSections({ sample, onAddValue }: AnalysisSectionsProps) 
           <Card isFlush>
             <ListRow
               icon={Layers}
-              title={t('samples.analysis.subsoilTitle')}
+              title={t('gypsum.addSubsoil')}
               subtitle={t('samples.analysis.subsoilMessage')}
               onPress={() => onAddValue({ layer: 'subsoil', attribute: 'K' })}
             />

@@ -53,7 +53,7 @@ function StatusChip({ status }: { status: LimingStatus }) {
   return status.isNeeded ? (
     <Chip rating="poor" icon={TriangleAlert} label={t('samples.badge.needed')} />
   ) : (
-    <Chip rating="good" icon={Check} label={t('samples.badge.notRequired')} />
+    <Chip rating="good" icon={Check} label={t('calculation.limingNotRequired')} />
   );
 }
 

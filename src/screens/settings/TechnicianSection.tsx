@@ -1,9 +1,10 @@
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
-import { Image, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { SignatureImage } from '../../components/signature/SignatureImage';
 import { LIGHT_COLORS } from '../../components/theme/colors';
 import { RADII, SPACING } from '../../components/theme/metrics';
 import { useSettings } from '../../store/hooks';
@@ -26,11 +27,9 @@ export function TechnicianSection({ onEdit }: { onEdit(): void }) {
         />
         {signatureDataUri !== undefined && (
           <View style={styles.paper}>
-            <Image
-              accessible
-              accessibilityLabel={t('settings.technician.savedSignature')}
-              source={{ uri: signatureDataUri }}
-              resizeMode="contain"
+            <SignatureImage
+              dataUri={signatureDataUri}
+              label={t('settings.technician.savedSignature')}
               style={styles.signature}
             />
           </View>

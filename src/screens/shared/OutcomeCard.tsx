@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { createStyles } from '../../components/theme/createStyles';
 import { SPACING } from '../../components/theme/metrics';
 import type { Recommendation } from '../../services/records/recommendation';
-import { formatOutcome, type Figure } from '../../services/report/formatOutcome';
+import { formatOutcome, type Figure } from '../../services/text/formatOutcome';
 import { joinValueAndUnit } from '../../services/text/formatSoilValue';
 import { useLocale } from '../../utils/i18n/useLocale';
 

@@ -1,7 +1,7 @@
 export type Operands = Readonly<Record<string, number>>;
 type Evaluator = (operands: Operands) => number;
 
-export interface CompiledExpression {
+interface CompiledExpression {
   symbols: readonly string[];
   evaluate: Evaluator;
 }

@@ -17,3 +17,8 @@ export function findLimitingAttributes(
 export function countClassifiedAttributes(fertility: Fertility): number {
   return Object.values(fertility).filter(({ status }) => status === 'classified').length;
 }
+
+export function countLimitingAttributes(fertility: Fertility): number {
+  const { critical, poor } = findLimitingAttributes(fertility);
+  return critical.length + poor.length;
+}

@@ -44,7 +44,7 @@ function buildParameters({ methodId, layerDepthCm }: LimingForm, validations: Li
     };
   }
   const prnt = getValidValue(validations.prnt);
-  return methodId === 'incaper2013' ? { prnt, layerDepthCm } : { prnt };
+  return LIMING_METHOD_DEFS[methodId].hasApplicationDepth ? { prnt, layerDepthCm } : { prnt };
 }
 
 /**

@@ -6,10 +6,11 @@ import { assessLiming } from './assessLiming';
 import { findInputFault } from './findInputFault';
 import type { LimingRequest } from './limingRequest';
 import type { LimingNeed, LimingResult } from './limingResult';
+import { LIMING_METHOD_DEFS } from './methodDefs';
 import { LIMING_METHODS } from './methods/limingMethods';
 
 function getLayerDepthCm({ methodId, layerDepthCm = STANDARD_LAYER_DEPTH_CM }: LimingRequest) {
-  return methodId === 'incaper2013' ? layerDepthCm : STANDARD_LAYER_DEPTH_CM;
+  return LIMING_METHOD_DEFS[methodId].hasApplicationDepth ? layerDepthCm : STANDARD_LAYER_DEPTH_CM;
 }
 
 function createWorksheet(request: LimingRequest): Worksheet {

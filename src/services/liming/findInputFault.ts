@@ -45,7 +45,7 @@ function isLimestoneWithinRules(limestone: Limestone): boolean {
 
 function findOutOfRangeField(request: LimingRequest) {
   const { methodId, layerDepthCm, limestones } = request;
-  if (methodId === 'incaper2013' && layerDepthCm !== undefined) {
+  if (LIMING_METHOD_DEFS[methodId].hasApplicationDepth && layerDepthCm !== undefined) {
     if (!APPLICATION_DEPTHS_CM.includes(layerDepthCm)) return 'layerDepthCm';
   }
   if (methodId === 'caMgBalance' && !limestones?.every(isLimestoneWithinRules)) return 'limestones';

@@ -14,6 +14,8 @@ const methodDefSchema = z.object({
   source: z.string().optional(),
   requiredFields: z.array(requiredFieldSchema),
   targetFields: z.array(z.enum(TARGET_FIELDS)),
+  /** The need already refers to a chosen depth, so no later step asks for it again. */
+  hasApplicationDepth: z.boolean().default(false),
 });
 
 export const LIMING_METHOD_DEFS = createRecord(LIMING_METHOD_IDS, (methodId) =>

@@ -3,7 +3,7 @@ import pTimeout from 'p-timeout';
 import type { PDFOptions, PDFResult } from 'react-native-html-to-pdf';
 
 import { createId } from '../../utils/createId';
-import type { PdfWriter } from '../platform/files';
+import { type PdfWriter, PAGE_MARGIN_MM } from '../platform/files';
 import {
   createBackupExcludedDirectory,
   deleteIfExists,
@@ -12,8 +12,6 @@ import {
 } from './fileSystem';
 
 const POINTS_PER_MM = 72 / 25.4;
-/** Equal to the report's CSS `@page` margin, which Android applies in place of `padding`. */
-const PAGE_MARGIN_MM = 14;
 const A4_PAGE_OPTIONS = {
   width: 595,
   height: 842,

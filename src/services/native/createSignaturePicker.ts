@@ -1,11 +1,6 @@
 import type { Image } from 'react-native-image-crop-picker';
 
-import {
-  MAX_SIGNATURE_BYTES,
-  MAX_SIGNATURE_HEIGHT_PX,
-  MAX_SIGNATURE_WIDTH_PX,
-  type SignaturePicker,
-} from '../platform/signature';
+import { fitSignatureSize, isSignatureTooLarge, type SignaturePicker } from '../platform/signature';
 import { deleteIfExists, type FileSystem } from './fileSystem';
 import type { ResizeImage } from './resizeImage';
 
@@ -33,23 +28,16 @@ function hasErrorCode(error: unknown, code: string): boolean {
   return typeof error === 'object' && error !== null && 'code' in error && error.code === code;
 }
 
+/** Resolves the largest attempt that is within the byte limit, or else the smallest one. */
 async function encodeSignature(image: PickedImage, resizeImage: ResizeImage): Promise<string> {
   const format = image.mime === 'image/jpeg' ? 'jpeg' : 'png';
-  const fitScale = Math.min(
-    1,
-    MAX_SIGNATURE_WIDTH_PX / image.width,
-    MAX_SIGNATURE_HEIGHT_PX / image.height,
-  );
-
+  let dataUri = '';
   for (const fraction of SIZE_FRACTIONS) {
-    const base64 = await resizeImage(image.path, format, {
-      width: Math.max(1, Math.round(image.width * fitScale * fraction)),
-      height: Math.max(1, Math.round(image.height * fitScale * fraction)),
-    });
-    const dataUri = `data:image/${format};base64,${base64}`;
-    if (dataUri.length <= MAX_SIGNATURE_BYTES) return dataUri;
+    const base64 = await resizeImage(image.path, format, fitSignatureSize(image, fraction));
+    dataUri = `data:image/${format};base64,${base64}`;
+    if (!isSignatureTooLarge(dataUri)) break;
   }
-  throw new Error(`The picked image exceeds ${MAX_SIGNATURE_BYTES} bytes at every size.`);
+  return dataUri;
 }
 
 export function createSignaturePicker({

@@ -17,3 +17,6 @@ export interface Sharer {
   /** Opens the share sheet on a copy of `path` named `fileName`. A cancelled sheet resolves. */
   sharePdf(path: string, fileName: string): Promise<void>;
 }
+
+/** Android takes it from the report's CSS `@page` rule, and iOS from the writer's `padding`. */
+export const PAGE_MARGIN_MM = 14;

@@ -3,7 +3,7 @@ import { defineFormula, Worksheet } from '../calculation/Worksheet';
 import type { Geometry } from './geometry';
 import type { ProductAmount, QuantityResult } from './quantityResult';
 
-export interface QuantityRequest {
+interface QuantityRequest {
   /** Already corrected for PRNT. */
   needTha: number;
   /** The layer that `needTha` corrects. */

@@ -23,7 +23,7 @@ export function formatReportFileName(
   kind: Recommendation['kind'],
   { t }: Locale,
 ): string {
-  const parts = [t(`report.kind.${kind}`), customerName, sampleLabel].map(toAsciiSlug);
+  const parts = [t(`${kind}.title`), customerName, sampleLabel].map(toAsciiSlug);
   const issueDate = toCalendarDate(new Date(createdAt));
   return `${[...parts, issueDate].filter((part) => part !== '').join('_')}.pdf`;
 }

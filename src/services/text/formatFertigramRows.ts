@@ -12,7 +12,6 @@ export interface FertigramRow {
   attribute: FertilityAttribute;
   classification: Classification;
   symbol: string;
-  name: string;
   /** How pH or P was measured: "in water", "Mehlich-1". */
   method?: string;
   nameWithMethod: string;
@@ -54,7 +53,6 @@ export function formatFertigramRows(
       attribute,
       classification,
       symbol: locale.t(`soil.symbol.${attribute}`),
-      name: locale.t(`soil.name.${attribute}`),
       method: formatLabMethod(attribute, analysis, locale),
       nameWithMethod: formatAttributeName(attribute, analysis, locale),
       value: formatFertilityValue(attribute, classification, unitPrefs, locale),

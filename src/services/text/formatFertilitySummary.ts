@@ -3,6 +3,7 @@ import type { Fertility } from '../fertility/classifyFertility';
 import {
   countClassifiedAttributes,
   findLimitingAttributes,
+  countLimitingAttributes,
 } from '../fertility/findLimitingAttributes';
 import { FERTILITY_ATTRIBUTES } from '../fertility/fertilityAttribute';
 import { formatSymbols } from './formatSymbols';
@@ -36,8 +37,7 @@ export function formatFertilitySummary(
       message: t('fertigram.summary.noneClassifiedMessage'),
     };
   }
-  const limiting = findLimitingAttributes(fertility);
-  const count = limiting.critical.length + limiting.poor.length;
+  const count = countLimitingAttributes(fertility);
   if (count === 0) {
     const totalCount = FERTILITY_ATTRIBUTES.length;
     return {
@@ -47,6 +47,6 @@ export function formatFertilitySummary(
   }
   return {
     title: t('fertigram.summary.limitingCount', { count }),
-    message: formatRanking(limiting, locale),
+    message: formatRanking(findLimitingAttributes(fertility), locale),
   };
 }

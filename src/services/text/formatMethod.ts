@@ -12,7 +12,7 @@ import { formatFormula } from './formatExpression';
 
 export type MethodId = LimingMethodId | GypsumMethodId;
 
-export interface MethodInfo {
+interface MethodInfo {
   name: string;
   /** How the method works and what its symbols mean. */
   summary: string;

@@ -1,7 +1,7 @@
 import type { Locale } from '../../utils/i18n/locale';
 import type { InvalidTargets, UnreachableTargets } from '../liming/limingResult';
 
-export interface FormattedFault {
+interface FormattedFault {
   title: string;
   /** The reason, and what to do next. */
   message: string;

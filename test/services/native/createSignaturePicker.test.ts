@@ -52,7 +52,7 @@ test.each([
 
 test('halves an image that exceeds the byte limit', async () => {
   const { pickImage, resizeImage } = setUpPicker();
-  resizeImage.mockResolvedValueOnce('A'.repeat(MAX_SIGNATURE_BYTES));
+  resizeImage.mockResolvedValueOnce('A'.repeat(2 * MAX_SIGNATURE_BYTES));
 
   await pickImage();
 
@@ -67,6 +67,13 @@ test.each([
   openPicker.mockRejectedValue(Object.assign(new Error(code), { code }));
 
   await expect(pickImage()).resolves.toEqual({ status });
+});
+
+test('returns the smallest attempt when every size exceeds the byte limit', async () => {
+  const { pickImage, resizeImage } = setUpPicker();
+  resizeImage.mockResolvedValue('A'.repeat(2 * MAX_SIGNATURE_BYTES));
+
+  expect((await pickImage()).status).toBe('picked');
 });
 
 test('rejects for any other error code', async () => {

@@ -2,7 +2,7 @@ import { G, Path } from 'react-native-svg';
 
 import { useColors } from '../../../components/theme/useColors';
 import { FIELD_DEFS } from '../../../services/quantity/quantityFields';
-import { CANVAS, HORIZON_Y, MAX_CUT_DEPTH, SURFACE_Y, type FigureProps } from './canvas';
+import { CANVAS, MAX_CUT_DEPTH, SURFACE_Y, type FigureProps, GROUND_DEPTH } from './canvas';
 import { DimensionLine } from './DimensionLine';
 import { SizeLabel } from './SizeLabel';
 import { LIMED_SOIL_FILL } from './SoilProfile';
@@ -12,7 +12,6 @@ const BAND_STARTS = Array.from(
   { length: CANVAS.width / BAND_SPACING + 1 },
   (_, index) => CANVAS.left + (index - 1) * BAND_SPACING,
 );
-const GROUND_DEPTH = SURFACE_Y - HORIZON_Y;
 const SEEDLING_PATH =
   'c0 -4 -1 -6 -2 -7c-6 0 -8 -4 -8 -8c6 0 9 3 10 7c0 -7 4 -11 11 -11c0 7 -3 11 -9 12c-1 2 -1 4 -1 7Z';
 /** How far behind the cut face each seedling of a band stands. */

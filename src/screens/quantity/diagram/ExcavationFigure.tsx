@@ -1,19 +1,24 @@
 import { G, Path } from 'react-native-svg';
 
 import { useColors } from '../../../components/theme/useColors';
-import { HORIZON_Y, MAX_CUT_DEPTH, MIN_SIZE, SURFACE_Y, type FigureProps } from './canvas';
+import {
+  MAX_CUT_DEPTH,
+  MIN_SIZE,
+  SURFACE_Y,
+  type FigureProps,
+  CENTER_X,
+  GROUND_DEPTH,
+} from './canvas';
 import { DimensionLine } from './DimensionLine';
 import { SizeLabel } from './SizeLabel';
 import { LIMED_SOIL_FILL } from './SoilProfile';
 
-const CENTER_X = -34;
 const MAX_WIDTH = 140;
 const MAX_POINTS_PER_DM = 19;
 /** Drawn until a size is typed. */
 const PLACEHOLDER_SIZE_DM = 4;
 /** A length that recedes from the viewer is drawn this much shorter. */
 const FORESHORTENING = 0.32;
-const GROUND_DEPTH = SURFACE_Y - HORIZON_Y;
 
 interface ExcavationFigureProps extends FigureProps {
   mode: 'pit' | 'furrowRect' | 'furrowTri';

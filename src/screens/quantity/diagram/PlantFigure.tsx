@@ -2,12 +2,11 @@ import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { useColors } from '../../../components/theme/useColors';
 import { FIELD_DEFS } from '../../../services/quantity/quantityFields';
-import { MAX_CUT_DEPTH, MIN_SIZE, SURFACE_Y, type FigureProps } from './canvas';
+import { MAX_CUT_DEPTH, MIN_SIZE, SURFACE_Y, type FigureProps, CENTER_X } from './canvas';
 import { DimensionLine } from './DimensionLine';
 import { SizeLabel } from './SizeLabel';
 import { LIMED_SOIL_FILL } from './SoilProfile';
 
-const CENTER_X = -34;
 const CROWN_Y = 27;
 const MIN_RADIUS = 20;
 const MAX_RADIUS = 80;

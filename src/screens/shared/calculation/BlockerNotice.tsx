@@ -29,7 +29,7 @@ export function BlockerNotice({ blocker, sampleId }: BlockerNoticeProps) {
           />
         ))}
         {blocker.isSampleInvalid && (
-          <EditorButton label={locale.t('calculator.editSample')} sampleId={sampleId} />
+          <EditorButton label={locale.t('samples.edit')} sampleId={sampleId} />
         )}
       </View>
     </Notice>

@@ -13,12 +13,12 @@ import { formatWarnings } from '../../../services/text/formatWarnings';
 import { useLocale } from '../../../utils/i18n/useLocale';
 import { BlockerNotice } from './BlockerNotice';
 import { MethodRow } from './MethodRow';
-import type { Outcome } from './outcome';
+import type { MethodOutcome } from './methodOutcome';
 
 interface MethodListProps<Id extends MethodId> {
   sample: Sample;
   methodIds: readonly Id[];
-  outcomes: Record<Id, Outcome>;
+  outcomes: Record<Id, MethodOutcome>;
   selectedId: Id;
   /** The inputs that only the selected method takes. */
   options?: ReactNode;
@@ -28,7 +28,7 @@ interface MethodListProps<Id extends MethodId> {
 
 interface MethodDetailsProps {
   sample: Sample;
-  outcome: Outcome;
+  outcome: MethodOutcome;
   options: ReactNode;
 }
 
@@ -73,7 +73,7 @@ export function MethodList<Id extends MethodId>({
     >
       <Card isFlush role="radiogroup" aria-label={t('calculator.method')} style={styles.card}>
         {methodIds.map((methodId) => {
-          const outcome: Outcome = outcomes[methodId];
+          const outcome: MethodOutcome = outcomes[methodId];
           const needTha = outcome.calculation?.need.needTha;
           const isSelected = methodId === selectedId;
           return (

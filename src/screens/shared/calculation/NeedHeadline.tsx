@@ -10,11 +10,11 @@ import { TEXT_VARIANTS } from '../../../components/theme/typography';
 import { formatNeed } from '../../../services/text/formatAmounts';
 import { formatWarnings } from '../../../services/text/formatWarnings';
 import { useLocale } from '../../../utils/i18n/useLocale';
-import type { Outcome } from './outcome';
+import type { MethodOutcome } from './methodOutcome';
 
 interface NeedHeadlineProps {
   title: string;
-  outcome: Outcome;
+  outcome: MethodOutcome;
   /** Qualifies the need: its layer, or a chip. */
   children?: ReactNode;
 }

@@ -1,14 +1,14 @@
+import { PAGE_MARGIN_MM } from '../../platform/files';
 import { html } from '../html';
 
 /**
  * Chromium lays the page out 688 px wide and WebKit about 644 px, so widths are relative. Neither
- * prints backgrounds by default, so rules are borders or SVG. The 14 mm margin equals the padding
- * that the PDF writer passes on iOS.
+ * prints backgrounds by default, so rules are borders or SVG.
  */
 export const PAGE_STYLES = html`<style>
   @page {
     size: A4;
-    margin: 14mm;
+    margin: ${PAGE_MARGIN_MM}mm;
   }
   :root {
     --ink: #211812;

@@ -1,13 +1,12 @@
 import { toCalendarDate } from '../../../utils/calendarDate';
 import type { Locale } from '../../../utils/i18n/locale';
 import { LOGO_BACKGROUND, LOGO_PATHS } from '../../../utils/logo';
+import { SOIL_LAYER_COLORS, TOPSOIL_COLOR } from '../../../utils/soilColors';
 import type { Sample } from '../../records/sample';
 import { formatLayer } from '../../text/formatAmounts';
 import { html, type Html } from '../html';
 import type { ReportDetails } from '../reportDetails';
 import { renderFacts, renderTypedText, type Fact } from './renderFacts';
-
-const SOIL_LAYER_COLORS = ['#2A1A12', '#6B3018', '#B5502A', '#E39A45'];
 
 const LOGO = html`<svg class="logo" viewBox="0 0 96 96" aria-hidden="true">
   <rect width="96" height="96" rx="22" fill="${LOGO_BACKGROUND}" />
@@ -15,7 +14,7 @@ const LOGO = html`<svg class="logo" viewBox="0 0 96 96" aria-hidden="true">
 </svg>`;
 
 const SOIL_RULE = html`<svg width="100%" height="5" aria-hidden="true">
-  ${SOIL_LAYER_COLORS.map(
+  ${[TOPSOIL_COLOR, ...SOIL_LAYER_COLORS].map(
     (fill, index) => html`<rect x="${index * 25}%" width="100%" height="5" fill="${fill}" />`,
   )}
 </svg>`;

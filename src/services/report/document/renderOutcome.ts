@@ -1,7 +1,7 @@
 import type { Locale } from '../../../utils/i18n/locale';
 import type { FormattedCriterion } from '../../text/formatCriterion';
 import { joinValueAndUnit } from '../../text/formatSoilValue';
-import type { Figure, Outcome } from '../formatOutcome';
+import type { Figure, FormattedOutcome } from '../../text/formatOutcome';
 import { html, type Html } from '../html';
 
 function renderFigure({ label, value, shares }: Figure): Html {
@@ -20,7 +20,13 @@ function renderCriterion({ condition, measuredValue, verdict, isMet }: Formatted
   </li>`;
 }
 
-export function renderOutcome({ need, quantities, verdict, explanation, criteria }: Outcome): Html {
+export function renderOutcome({
+  need,
+  quantities,
+  verdict,
+  explanation,
+  criteria,
+}: FormattedOutcome): Html {
   return html`<section class="outcome unbroken">
     <div class="figures">
       ${[need, ...quantities].map(renderFigure)}

@@ -16,7 +16,7 @@ export function renderSignature(
     <div class="signature-line">${image}</div>
     <p><b>${renderTypedText(technicianName)}</b></p>
     <p class="muted">
-      ${t('report.document.technician')}
+      ${t('settings.technician.title')}
       ${technicianReg && html`· ${renderTypedText(technicianReg)}`}
     </p>
   </section>`;

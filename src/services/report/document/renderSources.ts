@@ -4,7 +4,7 @@ import { classifyFertility } from '../../fertility/classifyFertility';
 import type { LimingRecommendation, Recommendation } from '../../records/recommendation';
 import type { SoilAnalysis } from '../../soil/analysis';
 import { formatInputName, formatMethodInfo } from '../../text/formatMethod';
-import { getCropTargetFields } from '../formatParameters';
+import { getCropTargetFields } from '../../text/formatParameters';
 import { html, type Html } from '../html';
 
 function formatCropSources(recommendation: LimingRecommendation, locale: Locale): string[] {

@@ -8,7 +8,6 @@ export const calculator = {
   invalidCec:
     'The cations and acidity of this analysis add up to 0. Compare them with the lab report.',
   addInput: 'Add {{name}}',
-  editSample: 'Edit sample',
   blockedAction: 'No result yet. {{reason}}.',
   warningCount_one: '{{count}} warning',
   warningCount_other: '{{count}} warnings',

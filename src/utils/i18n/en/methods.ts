@@ -1,3 +1,8 @@
+const CONFIRMED_EVIDENCE =
+  'Confirmed: two or more independent transcriptions agree, and the results match published examples.';
+const UNTESTED_FORMULA_EVIDENCE =
+  'Formula confirmed: two or more independent transcriptions agree. No published worked example was found to test it against.';
+
 export const methods = {
   stoichiometry: 'Stoichiometry of CaO and MgO',
   transcriptionNotice:
@@ -30,8 +35,7 @@ export const methods = {
       'Raises base saturation from its present value (V1) to the crop’s target (V2). T is the CEC at pH 7, NC the need at PRNT 100 and QC the need of your limestone.',
     scope:
       'The 0–20 cm layer. The crop table’s targets are those of Minas Gerais; other states use higher ones for some crops, so V2 stays editable.',
-    evidence:
-      'Confirmed: two or more independent transcriptions agree, and the results match published examples.',
+    evidence: CONFIRMED_EVIDENCE,
   },
   aluminium1989: {
     name: 'Al and Ca+Mg, {{year}}',
@@ -88,31 +92,27 @@ export const methods = {
     summary:
       'Estimates the gypsum need (NG) from the clay content, in %. PRNT does not apply to gypsum.',
     scope: 'Minas Gerais, for the 20–40 cm layer.',
-    evidence:
-      'Confirmed: two or more independent transcriptions agree, and the results match published examples.',
+    evidence: CONFIRMED_EVIDENCE,
   },
   sousaLobato2004: {
     name: 'Sousa and Lobato, {{year}}',
     summary:
       'The gypsum need (NG) is proportional to the clay content, in %. The factor f is 0.050 for annual crops and 0.075 for perennial crops.',
     scope: 'Cerrado soils, judged by the 20–40 cm layer.',
-    evidence:
-      'Formula confirmed: two or more independent transcriptions agree. No published worked example was found to test it against.',
+    evidence: UNTESTED_FORMULA_EVIDENCE,
   },
   vitti2008: {
     name: 'Vitti, {{year}}',
     summary:
       'The gypsum need (NG) follows the gap between the subsoil’s base saturation (V1) and 50%. T is in cmolc/dm³; sources that give it in mmolc/dm³ divide by 500.',
     scope: 'Soils whose 20–40 cm layer has a low base saturation.',
-    evidence:
-      'Formula confirmed: two or more independent transcriptions agree. No published worked example was found to test it against.',
+    evidence: UNTESTED_FORMULA_EVIDENCE,
   },
   caires2018: {
     name: 'Caires and Guimarães, {{year}}',
     summary: 'The gypsum need (NG) raises Ca to 60% of the subsoil’s effective CEC (t).',
     scope:
       'Oxisols under no-till, judged by the 20–40 cm layer. The formula has no upper limit, so a need above 12 t/ha gets a warning.',
-    evidence:
-      'Formula confirmed: two or more independent transcriptions agree. No published worked example was found to test it against.',
+    evidence: UNTESTED_FORMULA_EVIDENCE,
   },
 } as const;

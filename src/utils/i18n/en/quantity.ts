@@ -60,5 +60,4 @@ export const quantity = {
   },
   countHint: 'Optional, for the total.',
   composition: 'CaO {{cao}}% · MgO {{mgo}}% · PRNT {{prnt}}%',
-  save: 'Save recommendation',
 } as const;

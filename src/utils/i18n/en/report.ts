@@ -2,7 +2,6 @@ const FURROW_UNITS =
   'W and D are the furrow’s sizes in dm, the layer is in cm and n is the length in m.';
 
 export const report = {
-  kind: { liming: 'Liming', gypsum: 'Gypsum' },
   signature: {
     label: 'Signature',
     prompt: 'Sign here with your finger',
@@ -23,7 +22,6 @@ export const report = {
     title: 'Report',
     saved: { liming: 'Liming recommendation saved', gypsum: 'Gypsum recommendation saved' },
     customerSection: 'Customer and sample',
-    technicianSection: 'Responsible technician',
     label: {
       customerName: 'Customer',
       sampleLabel: 'Sample ID',
@@ -126,7 +124,6 @@ export const report = {
       area: 'The depth D and the layer are in cm, the coverage in % and the area in ha.',
     },
     sources: 'Sources',
-    technician: 'Responsible technician',
     calculatedOn: 'Calculated with Solalvo on {{date}}',
   },
   source: {

@@ -8,7 +8,6 @@ export const samples = {
   bankFull: 'Sample bank full ({{max}}). Delete one to add more.',
   badge: {
     needed: 'Liming needed',
-    notRequired: 'Liming not required',
     incomplete: 'Incomplete data',
     baseSaturation: 'V {{value}}%',
     reference: 'target {{value}}%',
@@ -31,8 +30,6 @@ export const samples = {
     errorMessage: 'Check that the phone has free storage and try again.',
   },
   tile: {
-    liming: 'Liming',
-    gypsum: 'Gypsum',
     methodCount: '{{methodCount}} methods',
     limitingCount_zero: 'None limiting',
     limitingCount_one: '{{count}} limiting',
@@ -48,7 +45,6 @@ export const samples = {
     texture: 'Texture',
     emptyTitle: 'Add the lab’s results',
     emptyMessage: 'This sample has no values yet.',
-    subsoilTitle: 'Add subsoil values',
     subsoilMessage: 'Optional. They tell if gypsum is needed.',
   },
   history: {

@@ -10,7 +10,6 @@ export const calculator: Translation<typeof en> = {
   invalidCec:
     'Os cátions e a acidez desta análise somam 0. Confira os valores com o laudo do laboratório.',
   addInput: 'Informar {{name}}',
-  editSample: 'Editar amostra',
   blockedAction: 'Ainda sem resultado. {{reason}}.',
   warningCount_one: '{{count}} alerta',
   warningCount_other: '{{count}} alertas',

@@ -1,6 +1,11 @@
 import type { methods as en } from '../en/methods';
 import type { Translation } from '../translation';
 
+const CONFIRMED_EVIDENCE =
+  'Confirmado: duas ou mais transcrições independentes coincidem, e os resultados conferem com exemplos publicados.';
+const UNTESTED_FORMULA_EVIDENCE =
+  'Fórmula confirmada: duas ou mais transcrições independentes coincidem. Não foi encontrado exemplo publicado para conferir o resultado.';
+
 export const methods: Translation<typeof en> = {
   stoichiometry: 'Estequiometria de CaO e MgO',
   transcriptionNotice:
@@ -33,8 +38,7 @@ export const methods: Translation<typeof en> = {
       'Eleva a saturação por bases do valor atual (V1) até a meta da cultura (V2). T é a CTC a pH 7, NC é a necessidade com PRNT 100 e QC, a do seu calcário.',
     scope:
       'Camada de 0–20 cm. As metas da tabela de culturas são as de Minas Gerais; outros estados usam valores maiores para algumas culturas, por isso V2 pode ser editada.',
-    evidence:
-      'Confirmado: duas ou mais transcrições independentes coincidem, e os resultados conferem com exemplos publicados.',
+    evidence: CONFIRMED_EVIDENCE,
   },
   aluminium1989: {
     name: 'Al e Ca+Mg, {{year}}',
@@ -89,31 +93,27 @@ export const methods: Translation<typeof en> = {
     summary:
       'Estima a necessidade de gesso (NG) pelo teor de argila, em %. O PRNT não se aplica ao gesso.',
     scope: 'Minas Gerais, para a camada de 20–40 cm.',
-    evidence:
-      'Confirmado: duas ou mais transcrições independentes coincidem, e os resultados conferem com exemplos publicados.',
+    evidence: CONFIRMED_EVIDENCE,
   },
   sousaLobato2004: {
     name: 'Sousa e Lobato, {{year}}',
     summary:
       'A necessidade de gesso (NG) é proporcional ao teor de argila, em %. O fator f vale 0,050 para culturas anuais e 0,075 para perenes.',
     scope: 'Solos do Cerrado, avaliados pela camada de 20–40 cm.',
-    evidence:
-      'Fórmula confirmada: duas ou mais transcrições independentes coincidem. Não foi encontrado exemplo publicado para conferir o resultado.',
+    evidence: UNTESTED_FORMULA_EVIDENCE,
   },
   vitti2008: {
     name: 'Vitti, {{year}}',
     summary:
       'A necessidade de gesso (NG) acompanha a diferença entre a saturação por bases do subsolo (V1) e 50%. T está em cmolc/dm³; as fontes que usam mmolc/dm³ dividem por 500.',
     scope: 'Solos com baixa saturação por bases na camada de 20–40 cm.',
-    evidence:
-      'Fórmula confirmada: duas ou mais transcrições independentes coincidem. Não foi encontrado exemplo publicado para conferir o resultado.',
+    evidence: UNTESTED_FORMULA_EVIDENCE,
   },
   caires2018: {
     name: 'Caires e Guimarães, {{year}}',
     summary: 'A necessidade de gesso (NG) eleva o Ca a 60% da CTC efetiva (t) do subsolo.',
     scope:
       'Latossolos em plantio direto, avaliados pela camada de 20–40 cm. A fórmula não tem limite superior; por isso há um alerta acima de 12 t/ha.',
-    evidence:
-      'Fórmula confirmada: duas ou mais transcrições independentes coincidem. Não foi encontrado exemplo publicado para conferir o resultado.',
+    evidence: UNTESTED_FORMULA_EVIDENCE,
   },
 };

@@ -63,5 +63,4 @@ export const quantity: Translation<typeof en> = {
   },
   countHint: 'Opcional, para o total.',
   composition: 'CaO {{cao}}% · MgO {{mgo}}% · PRNT {{prnt}}%',
-  save: 'Salvar recomendação',
 };

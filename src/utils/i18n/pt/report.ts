@@ -5,7 +5,6 @@ const FURROW_UNITS =
   'L e Prof são as medidas do sulco em dm, a camada está em cm e n é o comprimento em m.';
 
 export const report: Translation<typeof en> = {
-  kind: { liming: 'Calagem', gypsum: 'Gessagem' },
   signature: {
     label: 'Assinatura',
     prompt: 'Assine aqui com o dedo',
@@ -26,7 +25,6 @@ export const report: Translation<typeof en> = {
     title: 'Laudo',
     saved: { liming: 'Recomendação de calagem salva', gypsum: 'Recomendação de gessagem salva' },
     customerSection: 'Cliente e amostra',
-    technicianSection: 'Responsável técnico',
     label: {
       customerName: 'Cliente',
       sampleLabel: 'Identificação da amostra',
@@ -130,7 +128,6 @@ export const report: Translation<typeof en> = {
       area: 'A profundidade Prof e a camada estão em cm, a superfície coberta SC em % e a área em ha.',
     },
     sources: 'Fontes',
-    technician: 'Responsável técnico',
     calculatedOn: 'Calculado com o Solalvo em {{date}}',
   },
   source: {

@@ -11,7 +11,6 @@ export const samples: Translation<typeof en> = {
   bankFull: 'Banco de amostras cheio ({{max}}). Exclua uma para adicionar outra.',
   badge: {
     needed: 'Calagem necessária',
-    notRequired: 'Calagem não necessária',
     incomplete: 'Dados incompletos',
     baseSaturation: 'V {{value}}%',
     reference: 'meta {{value}}%',
@@ -34,8 +33,6 @@ export const samples: Translation<typeof en> = {
     errorMessage: 'Verifique se há espaço livre no celular e tente de novo.',
   },
   tile: {
-    liming: 'Calagem',
-    gypsum: 'Gessagem',
     methodCount: '{{methodCount}} métodos',
     limitingCount_zero: 'Sem limitantes',
     limitingCount_one: '{{count}} limitante',
@@ -51,7 +48,6 @@ export const samples: Translation<typeof en> = {
     texture: 'Textura',
     emptyTitle: 'Informar os resultados',
     emptyMessage: 'Esta amostra ainda não tem valores.',
-    subsoilTitle: 'Informar valores do subsolo',
     subsoilMessage: 'Opcional. Indicam se a gessagem é necessária.',
   },
   history: {

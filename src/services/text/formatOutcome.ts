@@ -4,10 +4,10 @@ import type {
   LimingRecommendation,
   Recommendation,
 } from '../records/recommendation';
-import { formatDose, formatLayer, formatNeed, formatTotal } from '../text/formatAmounts';
-import { formatCriterion, type FormattedCriterion } from '../text/formatCriterion';
-import { formatExtent, formatGeometry } from '../text/formatGeometry';
-import type { FormattedValue } from '../text/formatSoilValue';
+import { formatDose, formatLayer, formatNeed, formatTotal } from './formatAmounts';
+import { formatCriterion, type FormattedCriterion } from './formatCriterion';
+import { formatExtent, formatGeometry } from './formatGeometry';
+import type { FormattedValue } from './formatSoilValue';
 
 export interface Figure {
   label: string;
@@ -17,7 +17,7 @@ export interface Figure {
 }
 
 /** What a stored recommendation concluded, for its screens and its report. */
-export interface Outcome {
+export interface FormattedOutcome {
   title: string;
   need: Figure;
   /** The dose, and the total when its count or area was given. */
@@ -87,7 +87,10 @@ function formatSaturation({ need }: LimingRecommendation, { t, formatFixed }: Lo
     : t('report.outcome.projectedV', { currentV, projectedV: formatFixed(need.projectedV, 1) });
 }
 
-function formatLimingOutcome(recommendation: LimingRecommendation, locale: Locale): Outcome {
+function formatLimingOutcome(
+  recommendation: LimingRecommendation,
+  locale: Locale,
+): FormattedOutcome {
   const { t } = locale;
   return {
     title: t('report.outcome.title.liming'),
@@ -99,7 +102,10 @@ function formatLimingOutcome(recommendation: LimingRecommendation, locale: Local
   };
 }
 
-function formatGypsumOutcome({ need, inputs }: GypsumRecommendation, locale: Locale): Outcome {
+function formatGypsumOutcome(
+  { need, inputs }: GypsumRecommendation,
+  locale: Locale,
+): FormattedOutcome {
   const { t } = locale;
   const { needTha, indication } = need;
   const isEstimate = indication === 'notAssessed';
@@ -120,7 +126,7 @@ function formatGypsumOutcome({ need, inputs }: GypsumRecommendation, locale: Loc
   };
 }
 
-export function formatOutcome(recommendation: Recommendation, locale: Locale): Outcome {
+export function formatOutcome(recommendation: Recommendation, locale: Locale): FormattedOutcome {
   return recommendation.kind === 'liming'
     ? formatLimingOutcome(recommendation, locale)
     : formatGypsumOutcome(recommendation, locale);

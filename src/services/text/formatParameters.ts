@@ -8,9 +8,10 @@ import type {
   LimingRecommendation,
   Recommendation,
 } from '../records/recommendation';
-import { formatMethodName } from '../text/formatMethod';
+import { formatComposition, formatPrnt } from './formatLimestone';
+import { formatMethodName } from './formatMethod';
 
-export interface Parameter {
+interface Parameter {
   label: string;
   value: string;
   /** Who chose the value: the crop table or the technician. */
@@ -45,7 +46,8 @@ function formatTargets(recommendation: LimingRecommendation, locale: Locale): Pa
   });
 }
 
-function formatMix(request: LimingRequest, { t, formatNumber }: Locale): Parameter[] {
+function formatMix(request: LimingRequest, locale: Locale): Parameter[] {
+  const { t, formatNumber } = locale;
   const { caTargetPct, mgTargetPct, limestones } = request;
   if (caTargetPct === undefined || mgTargetPct === undefined || !limestones) return [];
   return [
@@ -54,16 +56,16 @@ function formatMix(request: LimingRequest, { t, formatNumber }: Locale): Paramet
       value: `Ca ${formatNumber(caTargetPct)}% · Mg ${formatNumber(mgTargetPct)}%`,
       note: t('report.origin.technician'),
     },
-    ...limestones.map(({ caoPct, mgoPct, prnt }, index) => ({
+    ...limestones.map((limestone, index) => ({
       label: t('calculation.limestone', { number: index + 1 }),
-      value: `CaO ${formatNumber(caoPct)}% · MgO ${formatNumber(mgoPct)}% · PRNT ${formatNumber(prnt)}%`,
+      value: formatComposition(limestone, locale),
     })),
   ];
 }
 
-function formatLimestone({ prnt }: LimingRequest, { t, formatNumber }: Locale): Parameter[] {
+function formatLimestone({ prnt }: LimingRequest, locale: Locale): Parameter[] {
   if (prnt === undefined) return [];
-  return [{ label: t('report.parameter.limestone'), value: `PRNT ${formatNumber(prnt)}%` }];
+  return [{ label: locale.t('report.parameter.limestone'), value: formatPrnt(prnt, locale) }];
 }
 
 function formatApplication(layerDepthCm: number, { t, formatNumber }: Locale): Parameter {
@@ -82,7 +84,7 @@ function formatLimingParameters(recommendation: LimingRecommendation, locale: Lo
     ...formatTargets(recommendation, locale),
     ...formatProduct(request, locale),
   ];
-  if (request.methodId !== 'incaper2013') return parameters;
+  if (!LIMING_METHOD_DEFS[request.methodId].hasApplicationDepth) return parameters;
   return [...parameters, formatApplication(recommendation.need.layerDepthCm, locale)];
 }
 

@@ -1,5 +1,5 @@
 import { MAX_SIGNATURE_BYTES } from '../../../src/services/platform/signature';
-import { pickSignatureImage } from '../../../src/services/report/pickSignatureImage';
+import { pickSignatureImage } from '../../../src/services/platform/pickSignatureImage';
 
 function createPicker(byteCount: number) {
   const dataUri = `data:image/jpeg;base64,${Buffer.alloc(byteCount).toString('base64')}`;
