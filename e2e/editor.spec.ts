@@ -1,5 +1,6 @@
 import { MMOLC_SAMPLES } from '../test/fixtures/labSamples';
-import { fillAnalysis, getButton, getTextbox } from './support/editor';
+import { fillAnalysis } from './support/editor';
+import { getButton, getTextbox } from './support/locators';
 import { expect, test } from './support/test';
 
 test.beforeEach(async ({ page, app }) => {

@@ -3,13 +3,10 @@ import type { Page } from '@playwright/test';
 import { REPORT_CASES } from '../test/fixtures/reportCases';
 import { buildSample } from '../test/fixtures/samples';
 import { drawSignature } from './support/drawSignature';
+import { pressButton } from './support/locators';
 import type { PreviewApp } from './support/PreviewApp';
 import { countInkPixels, listPdfImages, readPdfText } from './support/readPdf';
 import { expect, test } from './support/test';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function openFilledForm(page: Page, app: PreviewApp) {
   await app.open({ samples: [buildSample()], recommendations: [REPORT_CASES.baseSaturation] });
@@ -88,4 +85,15 @@ test('a report opens and shares again from the history after a restart', async (
 
   const { path } = await app.downloadSharedPdf();
   expect(readPdfText(path)).toContain('Customer Farm A');
+});
+
+test('a cancelled share keeps the PDF', async ({ page, app }) => {
+  await openFilledForm(page, app);
+  await pressButton(page, 'Generate PDF');
+  await pressButton(page, 'Share');
+
+  await app.cancelShare();
+
+  await expect(app.shareSheet).toBeHidden();
+  expect(await app.listFiles()).toHaveLength(1);
 });

@@ -2,7 +2,8 @@ import { DEFAULT_LIMING_FORM } from '../src/services/liming/limingForm';
 import { LAB_SAMPLES } from '../test/fixtures/labSamples';
 import { buildSample } from '../test/fixtures/samples';
 import { drawSignature } from './support/drawSignature';
-import { fillAnalysis, getButton, getTextbox } from './support/editor';
+import { fillAnalysis } from './support/editor';
+import { getButton, getTextbox } from './support/locators';
 import { listPdfImages, readPdfText } from './support/readPdf';
 import { expect, test } from './support/test';
 

@@ -3,6 +3,7 @@ import { DEFAULT_LIMING_FORM, type LimingForm } from '../../src/services/liming/
 import type { Sample } from '../../src/services/records/sample';
 import { ACID_ANALYSIS, buildSample } from '../../test/fixtures/samples';
 import { openCalculator } from '../support/calculators';
+import { pressButton } from '../support/locators';
 import type { OpenOptions } from '../support/PreviewApp';
 import { expect } from '../support/test';
 import { defineScene, type SceneContext } from './support/defineScene';
@@ -42,9 +43,6 @@ async function openCalculateTab({ page, app, t }: SceneContext, options: OpenOpt
   await page.getByRole('tab', { name: t('common.tabs.calculate') }).click();
 }
 
-const pressButton = ({ page }: SceneContext, name: string) =>
-  page.getByRole('button', { name }).click();
-
 defineScene('liming', (context) => openLiming(context, ACID_SAMPLE));
 
 defineScene('liming-no-target', (context) =>
@@ -76,7 +74,7 @@ defineScene('liming-not-required', (context) => openLiming(context, LIMED_SAMPLE
 defineScene('liming-save-failure', async (context) => {
   await openLiming(context, LIMED_SAMPLE);
   await context.app.setFaults(['fullStorage']);
-  await pressButton(context, context.t('calculator.save'));
+  await pressButton(context.page, context.t('calculator.save'));
   await expect(context.page.getByText(context.t('common.saveError.title'))).toBeVisible();
 });
 
@@ -97,12 +95,12 @@ defineScene('liming-balance-unreachable', (context) =>
 
 defineScene('liming-steps', async (context) => {
   await openLiming(context, ACID_SAMPLE);
-  await pressButton(context, context.t('calculation.showSteps'));
+  await pressButton(context.page, context.t('calculation.showSteps'));
 });
 
 defineScene('liming-method-sheet', async (context) => {
   await openLiming(context, ACID_SAMPLE, { methodId: 'aluminium1999' });
-  await pressButton(context, context.t('calculator.info.title'));
+  await pressButton(context.page, context.t('calculator.info.title'));
 });
 
 defineScene('gypsum-indicated', (context) =>
@@ -121,12 +119,12 @@ defineScene('gypsum-estimate', (context) => openGypsum(context, MMOLC_SAMPLE));
 
 defineScene('gypsum-estimate-dialog', async (context) => {
   await openGypsum(context, MMOLC_SAMPLE);
-  await pressButton(context, context.t('calculator.save'));
+  await pressButton(context.page, context.t('calculator.save'));
 });
 
 defineScene('gypsum-method-sheet', async (context) => {
   await openGypsum(context, ACID_SAMPLE);
-  await pressButton(context, context.t('calculator.info.title'));
+  await pressButton(context.page, context.t('calculator.info.title'));
 });
 
 defineScene('calculate-liming', (context) =>
@@ -142,7 +140,7 @@ defineScene('calculate-gypsum', (context) =>
 
 defineScene('calculate-sample-sheet', async (context) => {
   await openCalculateTab(context, { samples: EXAMPLE_SAMPLES });
-  await pressButton(context, `${context.t('calculator.sample')}:`);
+  await pressButton(context.page, `${context.t('calculator.sample')}:`);
 });
 
 defineScene('calculate-no-sample-liming', (context) =>

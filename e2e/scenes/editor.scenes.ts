@@ -1,5 +1,6 @@
 import { buildSample } from '../../test/fixtures/samples';
-import { fillAnalysis, getButton, getTextbox } from '../support/editor';
+import { fillAnalysis } from '../support/editor';
+import { getButton, getTextbox } from '../support/locators';
 import { expect } from '../support/test';
 import { defineScene, type SceneContext } from './support/defineScene';
 

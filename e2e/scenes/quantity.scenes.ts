@@ -70,6 +70,21 @@ defineScene('quantity-sizes-in-cm', async (context) => {
   await expect(context.page.getByText(context.t('quantity.suggestCm'))).toHaveCount(2);
 });
 
+defineScene('quantity-converted-sizes', async (context) => {
+  await openQuantity(context, 'pit', { length: '4', width: '4', depth: '40' });
+  await context.page.getByRole('button', { name: context.t('quantity.readAsCm') }).click();
+  await context.page
+    .getByRole('button', { name: context.t('quantity.undoConversion') })
+    .scrollIntoViewIfNeeded();
+});
+
+defineScene('quantity-small-crown', async (context) => {
+  await openQuantity(context, 'plant', { crownArea: '3', plantDepth: '2' });
+  await context.page
+    .getByRole('button', { name: context.t('quantity.readAsSquareMetres') })
+    .scrollIntoViewIfNeeded();
+});
+
 defineScene('quantity-area-required', async (context) => {
   await openQuantity(context, 'area');
   await pressSave(context);

@@ -9,6 +9,7 @@ import {
 import { buildSample } from '../../test/fixtures/samples';
 import { SIGNATURE_IMAGE } from '../../test/fixtures/signature';
 import { drawSignature } from '../support/drawSignature';
+import { pressButton } from '../support/locators';
 import type { OpenOptions } from '../support/PreviewApp';
 import { expect } from '../support/test';
 import { defineScene, type SceneContext } from './support/defineScene';
@@ -18,10 +19,6 @@ const { technicianName, technicianReg } = REPORT_DETAILS;
 const settings = { technicianName, technicianReg, signatureDataUri: SIGNATURE_IMAGE };
 const LONGEST_DETAILS = buildLongestDetails('Cooperativa Agropecuária do Alto Paranaíba ');
 
-function pressButton({ page }: SceneContext, name: string | RegExp) {
-  return page.getByRole('button', { name }).click();
-}
-
 function waitForText({ page }: SceneContext, text: string) {
   return expect(page.getByText(text).filter({ visible: true })).toBeVisible();
 }
@@ -30,7 +27,7 @@ function waitForText({ page }: SceneContext, text: string) {
 async function openHistory(scene: SceneContext, recommendation: Recommendation, options = {}) {
   const samples = [recommendation.inputs.sample];
   await scene.app.open({ samples, recommendations: [recommendation], ...options });
-  await pressButton(scene, /Talhão 4/);
+  await pressButton(scene.page, /Talhão 4/);
   const product = scene.t(`samples.history.${recommendation.kind}`);
   const row = scene.page.getByRole('button', { name: new RegExp(`^${product}.*t/ha`) });
   await expect(row).toBeVisible();
@@ -48,7 +45,7 @@ async function openRecommendation(
 
 async function openForm(scene: SceneContext, options?: OpenOptions) {
   await openRecommendation(scene, baseSaturation, options);
-  await pressButton(scene, scene.t('report.recommendation.newReport'));
+  await pressButton(scene.page, scene.t('report.recommendation.newReport'));
   await waitForText(scene, scene.t('report.form.generate'));
 }
 
@@ -61,7 +58,7 @@ async function openPreview(
   const html = renderReportCase(recommendation, { language, details, ...settings });
   const report = buildReport({ ...details, recommendationId: recommendation.id, html });
   await openRecommendation(scene, recommendation, { reports: [report] });
-  await pressButton(scene, /PDF ·/);
+  await pressButton(scene.page, /PDF ·/);
   await expect(scene.page.getByTitle(scene.t('report.preview.title'))).toBeVisible();
 }
 
@@ -75,7 +72,7 @@ defineScene('recommendation-mix-with-reports', async (scene) => {
   const reports = [buildReport(), buildReport({ id: 'report-2', ...LONGEST_DETAILS })];
   const samples = [buildSample({ depthCm: 30 })];
   await openRecommendation(scene, REPORT_CASES.caMgBalance, { reports, samples });
-  await pressButton(scene, scene.t('calculation.showSteps'));
+  await pressButton(scene.page, scene.t('calculation.showSteps'));
 });
 
 defineScene('recommendation-not-required', (scene) =>
@@ -115,20 +112,20 @@ defineScene('report-saved-signature', (scene) => openForm(scene, { settings }));
 defineScene('report-invalid', async (scene) => {
   await openForm(scene);
   await fillField(scene, 'customerName', `${LONGEST_DETAILS.customerName} Ltda.`);
-  await pressButton(scene, scene.t('report.form.generate'));
+  await pressButton(scene.page, scene.t('report.form.generate'));
   await waitForText(scene, scene.t('report.form.required.technicianName'));
 });
 
 defineScene('report-photos-denied', async (scene) => {
   await openForm(scene, { faults: ['deniedPhotoPermission'] });
-  await pressButton(scene, scene.t('report.signature.chooseImage'));
+  await pressButton(scene.page, scene.t('report.signature.chooseImage'));
   await waitForText(scene, scene.t('report.signature.permissionDenied'));
 });
 
 defineScene('report-discard', async (scene) => {
   await openForm(scene);
   await fillField(scene, 'technicianName', technicianName);
-  await pressButton(scene, scene.t('common.close'));
+  await pressButton(scene.page, scene.t('common.close'));
   await waitForText(scene, scene.t('common.discard.title'));
 });
 
@@ -136,7 +133,7 @@ defineScene('report-generating', async (scene) => {
   await openForm(scene, { settings });
   // The request is never answered, so the state lasts through every variant.
   await scene.page.route('**/preview/pdf', () => {});
-  await pressButton(scene, scene.t('report.form.generate'));
+  await pressButton(scene.page, scene.t('report.form.generate'));
   await waitForText(scene, scene.t('report.form.generating'));
 });
 
@@ -146,7 +143,7 @@ for (const [name, fault, textKey] of [
 ] as const) {
   defineScene(name, async (scene) => {
     await openForm(scene, { settings, faults: [fault] });
-    await pressButton(scene, scene.t('report.form.generate'));
+    await pressButton(scene.page, scene.t('report.form.generate'));
     await waitForText(scene, scene.t(textKey));
   });
 }
@@ -160,6 +157,6 @@ defineScene('report-preview-long-text', (scene) =>
 defineScene('report-preview-share-error', async (scene) => {
   await openPreview(scene);
   await scene.app.setFaults(['shareFailure']);
-  await pressButton(scene, scene.t('report.preview.share'));
+  await pressButton(scene.page, scene.t('report.preview.share'));
   await waitForText(scene, scene.t('report.preview.shareError.title'));
 });

@@ -56,6 +56,11 @@ defineScene('technician-filled', (scene) =>
   openSettings(scene, [TECHNICIAN.technicianName], { settings: TECHNICIAN }),
 );
 
+defineScene('technician-renamed', async (scene) => {
+  await openSettings(scene, [TECHNICIAN.technicianName], { settings: TECHNICIAN });
+  await fillName(scene, 'Tech C');
+});
+
 defineScene('technician-invalid', async (scene) => {
   const { page, t } = scene;
   await openTechnician(scene, { faults: ['deniedPhotoPermission'] });

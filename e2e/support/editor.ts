@@ -2,14 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { SoilAttribute } from '../../src/services/soil/analysis';
 import { getLocale } from '../../src/utils/i18n/locale';
-
-export function getTextbox(page: Page, name: string) {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { getTextbox } from './locators';
 
 /** Types each text into the editor's field for that attribute. */
 export async function fillAnalysis(

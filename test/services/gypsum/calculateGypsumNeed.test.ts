@@ -1,7 +1,7 @@
 import { calculateGypsumNeed } from '../../../src/services/gypsum/calculateGypsumNeed';
 import { ACID_ANALYSIS } from '../../fixtures/samples';
 
-const calculate = (methodId, subsoil, analysis = ACID_ANALYSIS) =>
+const calculateNeed = (methodId, subsoil, analysis = ACID_ANALYSIS) =>
   calculateGypsumNeed({ methodId, analysis, subsoil, cropCycle: 'annual' });
 
 describe('criteria at their limits', () => {
@@ -21,11 +21,13 @@ describe('criteria at their limits', () => {
     ['caires2018', { Ca: 0.54, Mg: 0.16, K: 0, Al: 0.3 }, 'notIndicated'],
     ['caires2018', { Ca: 0.54, Mg: 0.16, K: 0, Al: 0.31 }, 'indicated'],
   ])('%s on %j is %s', (methodId, subsoil, indication) => {
-    expect(calculate(methodId, subsoil).indication).toBe(indication);
+    expect(calculateNeed(methodId, subsoil).indication).toBe(indication);
   });
 
   test('reports the measured value of each criterion', () => {
-    expect(calculate('sousaLobato2004', { Ca: 1, Mg: 0.5, K: 0, Al: 0.5 }).criteria).toMatchObject([
+    expect(
+      calculateNeed('sousaLobato2004', { Ca: 1, Mg: 0.5, K: 0, Al: 0.5 }).criteria,
+    ).toMatchObject([
       { measure: 'Ca', measurement: { value: 1, isMet: false } },
       { measure: 'alSaturationPct', measurement: { value: 25, isMet: true } },
     ]);
@@ -34,11 +36,11 @@ describe('criteria at their limits', () => {
 
 describe('an incomplete subsoil', () => {
   test('is enough when one criterion already holds', () => {
-    expect(calculate('alvarez1999', { Ca: 0.3 }).indication).toBe('indicated');
+    expect(calculateNeed('alvarez1999', { Ca: 0.3 }).indication).toBe('indicated');
   });
 
   test('blocks a method that cannot rule gypsum out', () => {
-    expect(calculate('alvarez1999', { Ca: 2, Al: 0.1 })).toEqual({
+    expect(calculateNeed('alvarez1999', { Ca: 2, Al: 0.1 })).toEqual({
       status: 'missingInputs',
       missingFields: ['Mg', 'K'],
       layer: 'subsoil',
@@ -46,43 +48,43 @@ describe('an incomplete subsoil', () => {
   });
 
   test('is never completed with the topsoil’s chemistry', () => {
-    expect(calculate('vitti2008', { Ca: 0.3 }).missingFields).toEqual(['Mg', 'K', 'HAl']);
+    expect(calculateNeed('vitti2008', { Ca: 0.3 }).missingFields).toEqual(['Mg', 'K', 'HAl']);
   });
 
   test('takes clay from the topsoil', () => {
-    expect(calculate('sousaLobato2004', { Ca: 0.3 }).needTha).toBeCloseTo(2.75, 9);
+    expect(calculateNeed('sousaLobato2004', { Ca: 0.3 }).needTha).toBeCloseTo(2.75, 9);
   });
 
   test('uses its own clay when it has one', () => {
-    expect(calculate('sousaLobato2004', { Ca: 0.3, clayPct: 60 }).needTha).toBeCloseTo(3, 9);
+    expect(calculateNeed('sousaLobato2004', { Ca: 0.3, clayPct: 60 }).needTha).toBeCloseTo(3, 9);
   });
 
   test('needs clay when gypsum is indicated', () => {
-    expect(calculate('alvarez1999', { Ca: 0.3 }, {}).missingFields).toEqual(['clayPct']);
+    expect(calculateNeed('alvarez1999', { Ca: 0.3 }, {}).missingFields).toEqual(['clayPct']);
   });
 
   test('needs no clay when gypsum is not indicated', () => {
-    expect(calculate('alvarez1999', { Ca: 2, Mg: 1, K: 0, Al: 0 }, {}).needTha).toBe(0);
+    expect(calculateNeed('alvarez1999', { Ca: 2, Mg: 1, K: 0, Al: 0 }, {}).needTha).toBe(0);
   });
 });
 
 describe('without subsoil values', () => {
   test('an empty subsoil is not assessed', () => {
-    expect(calculate('vitti2008', {}).indication).toBe('notAssessed');
+    expect(calculateNeed('vitti2008', {}).indication).toBe('notAssessed');
   });
 
   test('the criteria are listed without topsoil measurements', () => {
-    expect(calculate('vitti2008').criteria).toEqual([
+    expect(calculateNeed('vitti2008').criteria).toEqual([
       { measure: 'baseSaturationPct', comparison: 'below', limit: 35 },
     ]);
   });
 
   test('a missing field belongs to the topsoil', () => {
-    expect(calculate('alvarez1999', undefined, {}).layer).toBe('topsoil');
+    expect(calculateNeed('alvarez1999', undefined, {}).layer).toBe('topsoil');
   });
 
   test.each([0, 0.002, 0.1])('the 1999 need at %d %% clay is 0', (clayPct) => {
-    expect(calculate('alvarez1999', undefined, { clayPct }).needTha).toBe(0);
+    expect(calculateNeed('alvarez1999', undefined, { clayPct }).needTha).toBe(0);
   });
 });
 
@@ -90,11 +92,11 @@ describe('a CEC of 0', () => {
   const EMPTY_SUBSOIL = { Ca: 0, Mg: 0, K: 0, Al: 0, HAl: 0 };
 
   test.each(['vitti2008', 'caires2018'])('is invalid for %s', (methodId) => {
-    expect(calculate(methodId, EMPTY_SUBSOIL)).toEqual({ status: 'invalidCec' });
+    expect(calculateNeed(methodId, EMPTY_SUBSOIL)).toEqual({ status: 'invalidCec' });
   });
 
   test('leaves m absent, so Ca alone decides', () => {
-    const { criteria } = calculate('sousaLobato2004', EMPTY_SUBSOIL);
+    const { criteria } = calculateNeed('sousaLobato2004', EMPTY_SUBSOIL);
 
     expect(criteria.map(({ measurement }) => measurement?.isMet)).toEqual([true, undefined]);
   });
@@ -104,5 +106,5 @@ test.each([
   [3.125, []],
   [3.13, [{ code: 'highGypsumNeed', limitTha: 12 }]],
 ])('the 2018 method warns only above 12 t/ha: Al %d', (Al, expected) => {
-  expect(calculate('caires2018', { Ca: 0, Mg: 0, K: 0, Al }).warnings).toEqual(expected);
+  expect(calculateNeed('caires2018', { Ca: 0, Mg: 0, K: 0, Al }).warnings).toEqual(expected);
 });

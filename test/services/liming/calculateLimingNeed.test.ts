@@ -2,7 +2,7 @@ import { calculateLimingNeed } from '../../../src/services/liming/calculateLimin
 import { LIMING_METHOD_IDS } from '../../../src/services/liming/limingRequest';
 import { buildLimingRequest } from '../../fixtures/limingRequests';
 
-const calculate = (methodId, overrides) =>
+const calculateNeed = (methodId, overrides) =>
   calculateLimingNeed(buildLimingRequest(methodId, overrides));
 const listNotes = ({ calcSteps }) => calcSteps.flatMap(({ note }) => note?.code ?? []);
 const listWarnings = ({ warnings }) => warnings.map(({ code }) => code);
@@ -10,7 +10,7 @@ const listWarnings = ({ warnings }) => warnings.map(({ code }) => code);
 /** T is 8 and V is 40 %. */
 const SIMPLE_ANALYSIS = { Ca: 2.2, Mg: 1, K: 0, HAl: 4.8 };
 const calculateForV2 = (requiredV, overrides = {}) =>
-  calculate('baseSaturation', {
+  calculateNeed('baseSaturation', {
     analysis: SIMPLE_ANALYSIS,
     ...overrides,
     target: { requiredV, ...overrides.target },
@@ -37,27 +37,29 @@ describe('need', () => {
   });
 
   test('refers to 20 cm for a method without a depth, whatever the request says', () => {
-    expect(calculate('baseSaturation', { layerDepthCm: 30 }).layerDepthCm).toBe(20);
+    expect(calculateNeed('baseSaturation', { layerDepthCm: 30 }).layerDepthCm).toBe(20);
   });
 
   test('of the 2013 method refers to 20 cm unless a depth is chosen', () => {
-    expect(calculate('incaper2013').layerDepthCm).toBe(20);
+    expect(calculateNeed('incaper2013').layerDepthCm).toBe(20);
   });
 
   test('of the 2007 method is capped before PRNT applies', () => {
     const analysis = { Ca: 0.2, Mg: 0.1, K: 0, Al: 0.5, HAl: 2 };
 
-    expect(calculate('guarconi2007', { analysis, prnt: 50 }).needTha).toBeCloseTo(4.6, 9);
+    expect(calculateNeed('guarconi2007', { analysis, prnt: 50 }).needTha).toBeCloseTo(4.6, 9);
   });
 
   test('of the 1999 method uses a remaining P of 0 instead of clay', () => {
-    const { calcSteps } = calculate('aluminium1999', { analysis: { remainingP: 0 } });
+    const { calcSteps } = calculateNeed('aluminium1999', { analysis: { remainingP: 0 } });
 
     expect(calcSteps.find(({ symbol }) => symbol === 'Y').value).toBe(4.002);
   });
 
   test('of the 1989 method keeps a converted 35 % clay in the middle class', () => {
-    const { calcSteps } = calculate('aluminium1989', { analysis: { clayPct: 35.00000000000001 } });
+    const { calcSteps } = calculateNeed('aluminium1989', {
+      analysis: { clayPct: 35.00000000000001 },
+    });
 
     expect(calcSteps.find(({ symbol }) => symbol === 'Y').value).toBe(2);
   });
@@ -65,7 +67,7 @@ describe('need', () => {
 
 describe('inputs', () => {
   test('names missing soil values, then targets and PRNT', () => {
-    const result = calculate('aluminium1999', {
+    const result = calculateNeed('aluminium1999', {
       analysis: { Al: undefined, clayPct: undefined },
       target: { maxAlSaturation: undefined },
       prnt: undefined,
@@ -77,20 +79,20 @@ describe('inputs', () => {
   test('asks only for the targets that the method uses', () => {
     const target = { caMgSum: undefined, maxAlSaturation: undefined };
 
-    expect(calculate('baseSaturation', { target }).status).toBe('calculated');
+    expect(calculateNeed('baseSaturation', { target }).status).toBe('calculated');
   });
 
   test('accepts remaining P in place of clay', () => {
     const analysis = { clayPct: undefined, remainingP: 20 };
 
-    expect(calculate('guarconi2007', { analysis }).status).toBe('calculated');
+    expect(calculateNeed('guarconi2007', { analysis }).status).toBe('calculated');
   });
 
   test.each([
     ['measured in CaCl₂', { pHMethod: 'cacl2' }, true],
     ['absent', { pH: undefined }, false],
   ])('the 2020 method tells a pH that is %s', (_description, analysis, hasCacl2Ph) => {
-    expect(calculate('teixeira2020', { analysis })).toEqual({
+    expect(calculateNeed('teixeira2020', { analysis })).toEqual({
       status: 'missingInputs',
       missingFields: ['pH'],
       hasCacl2Ph,
@@ -100,7 +102,7 @@ describe('inputs', () => {
   test.each(LIMING_METHOD_IDS)('%s refuses a CEC of 0', (methodId) => {
     const analysis = { Ca: 0, Mg: 0, K: 0, HAl: 0 };
 
-    expect(calculate(methodId, { analysis })).toEqual({ status: 'invalidCec' });
+    expect(calculateNeed(methodId, { analysis })).toEqual({ status: 'invalidCec' });
   });
 
   test.each([
@@ -109,7 +111,7 @@ describe('inputs', () => {
     ['requiredV', { target: { requiredV: 101 } }],
     ['layerDepthCm', { layerDepthCm: 0 }],
   ])('refuses %s out of range: %j', (field, overrides) => {
-    expect(calculate('incaper2013', overrides)).toEqual({
+    expect(calculateNeed('incaper2013', overrides)).toEqual({
       status: 'invalidTargets',
       reason: 'outOfRange',
       field,
@@ -124,7 +126,7 @@ describe('branch notes', () => {
     [{ Ca: 0.2, Mg: 0.1, HAl: 2 }, ['baseSaturationIsSmaller', 'deficitNotCovered', 'cappedAtCec']],
     [{ Ca: 6, Mg: 2, Al: 0, HAl: 1 }, ['needsAreEqual', 'deficitCovered', 'withinCec']],
   ])('the 2007 method on %j', (analysis, expected) => {
-    expect(listNotes(calculate('guarconi2007', { analysis }))).toEqual([
+    expect(listNotes(calculateNeed('guarconi2007', { analysis }))).toEqual([
       'bufferFromClay',
       ...expected,
     ]);
@@ -135,14 +137,14 @@ describe('branch notes', () => {
     [{ pH: 6.2 }, ['noCoveringModel', 'withinAcidity']],
     [{ pH: 6.2, HAl: 0.5 }, ['noCoveringModel', 'cappedAtAcidity']],
   ])('the 2020 method on %j', (analysis, expected) => {
-    expect(listNotes(calculate('teixeira2020', { analysis }))).toEqual(expected);
+    expect(listNotes(calculateNeed('teixeira2020', { analysis }))).toEqual(expected);
   });
 
   test.each([
     [10, 'surfaceApplication'],
     [30, 'incorporation'],
   ])('the 2013 method at %d cm', (layerDepthCm, expected) => {
-    expect(listNotes(calculate('incaper2013', { layerDepthCm }))).toEqual([expected]);
+    expect(listNotes(calculateNeed('incaper2013', { layerDepthCm }))).toEqual([expected]);
   });
 });
 
@@ -152,11 +154,11 @@ describe('projected V', () => {
   });
 
   test('does not depend on the depth of the 2013 method', () => {
-    expect(calculate('incaper2013', { layerDepthCm: 30 }).projectedV).toBeCloseTo(60, 9);
+    expect(calculateNeed('incaper2013', { layerDepthCm: 30 }).projectedV).toBeCloseTo(60, 9);
   });
 
   test('stops at 100', () => {
-    expect(calculate('aluminium1989', { analysis: { HAl: 1 } }).projectedV).toBe(100);
+    expect(calculateNeed('aluminium1989', { analysis: { HAl: 1 } }).projectedV).toBe(100);
   });
 });
 
@@ -182,13 +184,13 @@ describe('warnings', () => {
   });
 
   test('says that the maximum could not be checked without T', () => {
-    const result = calculate('aluminium1989', { analysis: { HAl: undefined } });
+    const result = calculateNeed('aluminium1989', { analysis: { HAl: undefined } });
 
     expect(listWarnings(result)).toEqual(['maxVNotChecked']);
   });
 
   test('warns when there is more lime than acidity', () => {
-    const result = calculate('aluminium1989', { analysis: { HAl: 1 } });
+    const result = calculateNeed('aluminium1989', { analysis: { HAl: 1 } });
 
     expect(listWarnings(result)).toContain('exceedsAcidity');
   });
@@ -196,7 +198,7 @@ describe('warnings', () => {
   test('compares the 20 cm need with the acidity, not that of a deeper layer', () => {
     const overrides = { layerDepthCm: 30, target: { requiredV: 100, maxV: 100 } };
 
-    expect(calculate('incaper2013', overrides).warnings).toEqual([]);
+    expect(calculateNeed('incaper2013', overrides).warnings).toEqual([]);
   });
 
   test.each([
