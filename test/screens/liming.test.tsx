@@ -135,7 +135,7 @@ test('a limestone follows the PRNT at the top until its own is typed', async () 
 
   fillField('PRNT', '70');
 
-  expect(screen.getByText(/own PRNT, set below: 70% and 90%/)).toBeOnTheScreen();
+  expect(screen.getByText(/own PRNT: 70% and 90%/)).toBeOnTheScreen();
 });
 
 test('gives the reason when the balance is unreachable', async () => {

@@ -12,7 +12,7 @@ import { TARGET_FIELDS } from '../../services/liming/limingRequest';
 import type { Calculation } from '../../services/records/recommendation';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { CationTargetFields } from '../liming/CationTargetFields';
-import { FieldFocusContext } from '../liming/LimingInput';
+import { FieldFocusContext } from '../liming/fieldFocusContext';
 import { TargetFields } from '../liming/TargetFields';
 import { useLimingForm } from '../liming/useLimingForm';
 import type { CalculatorLayout } from '../shared/calculation/layout';

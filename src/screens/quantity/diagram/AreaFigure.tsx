@@ -3,7 +3,7 @@ import { G, Path } from 'react-native-svg';
 import { useColors } from '../../../components/theme/useColors';
 import { FIELD_DEFS } from '../../../services/quantity/quantityFields';
 import { CANVAS, MAX_CUT_DEPTH, SURFACE_Y, type FigureProps, GROUND_DEPTH } from './canvas';
-import { DimensionLine } from './DimensionLine';
+import { DepthDimension } from './DepthDimension';
 import { SizeLabel } from './SizeLabel';
 import { LIMED_SOIL_FILL } from './SoilProfile';
 
@@ -44,14 +44,7 @@ export function AreaFigure({ values }: FigureProps) {
         x={bandWidth / 2 - BAND_SPACING}
         y={SURFACE_Y}
       />
-      <DimensionLine x={DEPTH_LINE_X} y={SURFACE_Y} length={depth} direction="down" />
-      <SizeLabel
-        field="depthCm"
-        values={values}
-        x={DEPTH_LINE_X + 8}
-        y={SURFACE_Y + depth / 2}
-        anchor="start"
-      />
+      <DepthDimension field="depthCm" values={values} x={DEPTH_LINE_X} length={depth} />
     </G>
   );
 }

@@ -9,6 +9,7 @@ import {
   CENTER_X,
   GROUND_DEPTH,
 } from './canvas';
+import { DepthDimension } from './DepthDimension';
 import { DimensionLine } from './DimensionLine';
 import { SizeLabel } from './SizeLabel';
 import { LIMED_SOIL_FILL } from './SoilProfile';
@@ -54,14 +55,7 @@ export function ExcavationFigure({ mode, values }: ExcavationFigureProps) {
       <Path d={nearEdge + section} fill={LIMED_SOIL_FILL} />
       <DimensionLine x={left} y={widthLineY} length={width} direction="right" />
       <SizeLabel field="width" values={values} x={CENTER_X} y={widthLineY} />
-      <DimensionLine x={right + 10} y={SURFACE_Y} length={depth} direction="down" />
-      <SizeLabel
-        field="depth"
-        values={values}
-        x={right + 18}
-        y={SURFACE_Y + Math.max(depth / 2, 14)}
-        anchor="start"
-      />
+      <DepthDimension field="depth" values={values} x={right + 10} length={depth} />
       {mode === 'pit' && (
         <SizeLabel
           field="length"

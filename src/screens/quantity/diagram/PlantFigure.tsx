@@ -3,7 +3,7 @@ import { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 import { useColors } from '../../../components/theme/useColors';
 import { FIELD_DEFS } from '../../../services/quantity/quantityFields';
 import { MAX_CUT_DEPTH, MIN_SIZE, SURFACE_Y, type FigureProps, CENTER_X } from './canvas';
-import { DimensionLine } from './DimensionLine';
+import { DepthDimension } from './DepthDimension';
 import { SizeLabel } from './SizeLabel';
 import { LIMED_SOIL_FILL } from './SoilProfile';
 
@@ -41,14 +41,7 @@ export function PlantFigure({ values }: FigureProps) {
       />
       <Circle cx={CENTER_X} cy={CROWN_Y - 3} r={Math.min(19, radius * 0.6)} fill={foliage} />
       <SizeLabel field="crownArea" values={values} x={right + 8} y={CROWN_Y + 3} anchor="start" />
-      <DimensionLine x={right + 10} y={SURFACE_Y} length={depth} direction="down" />
-      <SizeLabel
-        field="plantDepth"
-        values={values}
-        x={right + 18}
-        y={SURFACE_Y + depth / 2}
-        anchor="start"
-      />
+      <DepthDimension field="plantDepth" values={values} x={right + 10} length={depth} />
     </G>
   );
 }

@@ -15,7 +15,7 @@ export const liming = {
   limestoneField: { caoPct: 'CaO%', mgoPct: 'MgO%', prnt: 'PRNT%' },
   balanceHint: 'Usually Ca is 50–70% of the CEC, Mg 10–20%.',
   balancePrnt:
-    'This method does not use V2. It uses each limestone’s own PRNT, set below: {{first}}% and {{second}}%.',
+    'This method does not use V2. It uses each limestone’s own PRNT: {{first}}% and {{second}}%.',
   depth: { label: 'Application depth', surface: 'Surface', incorporated: '{{depth}} cm' },
   editedTargets: 'Edited by you. The crop table has {{values}}.',
   restoreTargets: 'Restore',

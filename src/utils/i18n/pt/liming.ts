@@ -17,8 +17,7 @@ export const liming: Translation<typeof en> = {
   },
   limestoneField: { caoPct: 'CaO%', mgoPct: 'MgO%', prnt: 'PRNT%' },
   balanceHint: 'O usual é Ca em 50–70% da CTC e Mg em 10–20%.',
-  balancePrnt:
-    'Este método não usa V2. Ele usa o PRNT de cada calcário, definido abaixo: {{first}}% e {{second}}%.',
+  balancePrnt: 'Este método não usa V2. Ele usa o PRNT de cada calcário: {{first}}% e {{second}}%.',
   depth: {
     label: 'Incorporação',
     surface: 'Superfície',
