@@ -35,8 +35,7 @@ test('acceptance 5: a soil above its target needs 0 t/ha', async ({ page, app })
   await page.getByRole('textbox', { name: 'Target V2' }).fill('60');
 
   const result = page.getByTestId('liming-result');
-  await expect(result.getByText('0', { exact: true })).toBeVisible();
-  await expect(result.getByText('t/ha')).toBeVisible();
+  await expect(result.getByText('0 t/ha', { exact: true })).toBeVisible();
   await expect(result.getByText('Liming not required')).toBeVisible();
 });
 

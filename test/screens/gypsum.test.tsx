@@ -46,7 +46,7 @@ test('raises the 2004 need for a perennial crop', async () => {
 
   await pressRadio('Perennial');
 
-  expect(getResult().getByText('4.13')).toBeOnTheScreen();
+  expect(getResult().getByText('4.13 t/ha')).toBeOnTheScreen();
 });
 
 test('saves an assessed need without a question', async () => {

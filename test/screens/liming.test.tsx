@@ -115,7 +115,7 @@ test('refers the 2013 need to the chosen depth', async () => {
 
   await pressRadio('30 cm');
 
-  expect(getResult().getByText('5.18')).toBeOnTheScreen();
+  expect(getResult().getByText('5.18 t/ha')).toBeOnTheScreen();
   expect(getResult().getByText('0–30 cm layer')).toBeOnTheScreen();
 });
 

@@ -8,7 +8,8 @@ import { HISTORY_ROW_NAME, openRecommendation, openSample } from './reportFlow';
 test('shows the need, the dose and the total', async () => {
   await openRecommendation();
 
-  for (const text of ['4.06', '130', '455']) expect(screen.getByText(text)).toBeOnTheScreen();
+  for (const text of ['4.06 t/ha', '130 g per pit', '455 kg'])
+    expect(screen.getByText(text)).toBeOnTheScreen();
 });
 
 test('shows the steps on demand', async () => {
@@ -34,7 +35,7 @@ test('shows the criteria of a gypsum recommendation', async () => {
 test('after the sample is edited, keeps its result and is marked as earlier', async () => {
   await openRecommendation({ sample: buildSample({ analysis: { ...ACID_ANALYSIS, Ca: 5 } }) });
 
-  expect(screen.getByText('4.06')).toBeOnTheScreen();
+  expect(screen.getByText('4.06 t/ha')).toBeOnTheScreen();
   expect(screen.getByText('Based on earlier values')).toBeOnTheScreen();
 });
 

@@ -13,14 +13,14 @@ beforeEach(async () => {
 
 test('converts as the user types, and shows the factor', () => {
   fillField('Value', '25,5');
-  expect(getResult().getByText('2.55')).toBeOnTheScreen();
+  expect(getResult().getByText('2.55 cmolc/dm³')).toBeOnTheScreen();
   expect(getResult().getByText('Divide by 10')).toBeOnTheScreen();
 });
 
 test('swaps the units and keeps the typed value', async () => {
   fillField('Value', '2.5');
   await pressButton('Swap units');
-  expect(getResult().getByText('25')).toBeOnTheScreen();
+  expect(getResult().getByText('25 mmolc/dm³')).toBeOnTheScreen();
 });
 
 test('offers only the units of the attribute', async () => {
@@ -32,5 +32,5 @@ test('refuses an ambiguous number of mg/dm³', async () => {
   await user.press(getUnitGroup('From').getByRole('radio', { name: 'mg/dm³' }));
   fillField('Value', '1.200');
   expect(await screen.findByText(/could be thousands or decimals/)).toBeOnTheScreen();
-  expect(getResult().getByText('–')).toBeOnTheScreen();
+  expect(getResult().getByText('– cmolc/dm³')).toBeOnTheScreen();
 });
