@@ -68,7 +68,7 @@ export const calculation: Translation<typeof en> = {
     limestone1Need: 'Necessidade do calcário 1',
     limestone2Need: 'Necessidade do calcário 2',
     baseNeed: 'Necessidade com PRNT 100',
-    productNeed: 'Quantidade de calcário, corrigida pelo PRNT',
+    productNeed: 'Quantidade de calcário',
     mixNeed: 'Necessidade da mistura',
     cropFactor: 'Fator da cultura',
     gypsumNeed: 'Necessidade de gesso',
