@@ -5,6 +5,7 @@ import { Text } from './Text';
 import { createStyles } from './theme/createStyles';
 import { RADII, SPACING } from './theme/metrics';
 import { Touchable } from './Touchable';
+import { useStackedLayout } from './useStackedLayout';
 
 interface SegmentedControlProps<Value extends string> {
   /** Names the group for a screen reader. Wrap the control in a `Field` to show a label. */
@@ -12,6 +13,7 @@ interface SegmentedControlProps<Value extends string> {
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange(value: Value): void;
+  isInvalid?: boolean;
 }
 
 export function SegmentedControl<Value extends string>({
@@ -19,10 +21,18 @@ export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  isInvalid = false,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const { isStacked, onItemLayout } = useStackedLayout();
+  const isEmpty = value === undefined;
+  const unselectedColor = isEmpty ? 'textPrimary' : 'textSecondary';
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isEmpty && styles.emptyTrack, isInvalid && styles.invalidTrack]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -31,11 +41,17 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            onLayout={onItemLayout}
+            style={[
+              styles.segment,
+              isStacked && styles.stackedSegment,
+              isEmpty && styles.emptySegment,
+              isSelected && styles.selectedSegment,
+            ]}
           >
             <Text
-              variant="bodyStrong"
-              color={isSelected ? 'primary' : 'textSecondary'}
+              variant={options.length > 2 ? 'captionStrong' : 'bodyStrong'}
+              color={isSelected ? 'primary' : unselectedColor}
               style={styles.label}
             >
               {option.label}
@@ -51,18 +67,27 @@ const useStyles = createStyles((colors) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: 1,
+    overflow: 'hidden',
     borderRadius: RADII.input,
+    borderWidth: 1,
+    borderColor: colors.surfaceMuted,
     backgroundColor: colors.surfaceMuted,
   },
+  // The background shows through the gaps as dividers.
+  emptyTrack: { borderColor: colors.inputBorder, backgroundColor: colors.inputBorder },
+  invalidTrack: { borderWidth: 2, borderColor: colors.error },
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.input,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.input - 1,
     borderWidth: 1.5,
     borderColor: 'transparent',
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.surface },
+  stackedSegment: { width: '100%' },
+  emptySegment: { borderRadius: 0, backgroundColor: colors.surface },
+  selectedSegment: { borderColor: colors.primary, backgroundColor: colors.surface },
   label: { textAlign: 'center' },
 }));
