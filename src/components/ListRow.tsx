@@ -12,6 +12,8 @@ import { Touchable } from './Touchable';
 interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Truncates `title` and `subtitle`, each at this many lines. */
+  numberOfLines?: number;
   icon?: LucideIcon;
   /** Replaces the chevron. */
   trailing?: ReactNode;
@@ -25,6 +27,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  numberOfLines,
   icon,
   trailing,
   onPress,
@@ -42,11 +45,15 @@ export function ListRow({
     >
       {icon && <IconTile icon={icon} />}
       <View style={styles.content}>
-        <Text variant="bodyStrong" color={isDisabled ? 'textSecondary' : 'textPrimary'}>
+        <Text
+          variant="bodyStrong"
+          color={isDisabled ? 'textSecondary' : 'textPrimary'}
+          numberOfLines={numberOfLines}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={numberOfLines}>
             {subtitle}
           </Text>
         )}
