@@ -70,7 +70,7 @@ export function AttributeRow({
         <View style={styles.track}>
           {classified ? <ClassBar classified={classified} /> : <HatchedTrack />}
         </View>
-        <View style={styles.trailing}>
+        <View style={styles.chip}>
           <Chip label={row.classLabel} rating={classified?.rating} />
         </View>
       </View>
@@ -88,8 +88,9 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
   },
   name: { flexShrink: 1 },
-  chart: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  chart: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   // A fixed share keeps the bands of all bars aligned, whatever the length of a class name.
-  track: { width: '60%' },
+  track: { width: '57%' },
+  chip: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   trailing: { marginLeft: 'auto', maxWidth: '100%' },
 });

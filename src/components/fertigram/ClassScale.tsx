@@ -12,6 +12,7 @@ import { useLocale } from '../../utils/i18n/useLocale';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
 import { useColors } from '../theme/useColors';
+import { useStackedLayout } from '../useStackedLayout';
 
 const SWATCH_HEIGHT = 8;
 
@@ -23,10 +24,11 @@ interface ClassScaleProps {
   currentIndex?: ClassIndex;
 }
 
-/** The five classes of a scale side by side, each under its colour. */
+/** The five classes of a scale with their colours: side by side if they fit, otherwise as rows. */
 export function ClassScale({ scale, limits, currentIndex }: ClassScaleProps) {
   const locale = useLocale();
   const colors = useColors();
+  const { isStacked, onItemLayout } = useStackedLayout();
   return (
     <View style={styles.scale}>
       {CLASS_INDICES.map((classIndex) => {
@@ -35,11 +37,15 @@ export function ClassScale({ scale, limits, currentIndex }: ClassScaleProps) {
         const height = currentIndex === undefined || isCurrent ? SWATCH_HEIGHT : SWATCH_HEIGHT / 2;
         const variant = isCurrent ? 'smallStrong' : 'small';
         const emphasis = isCurrent && { color: text };
-        // With one word a line, a column is as wide as its longest word and never breaks it.
-        const nameLines = formatClassName(scale, classIndex, locale).replaceAll(' ', '\n');
+        const name = formatClassName(scale, classIndex, locale);
         return (
-          <View key={classIndex} accessible style={styles.column}>
-            <View aria-hidden style={styles.swatch}>
+          <View
+            key={classIndex}
+            accessible
+            onLayout={onItemLayout}
+            style={isStacked ? styles.row : styles.column}
+          >
+            <View aria-hidden style={isStacked ? styles.rowSwatch : styles.columnSwatch}>
               <Svg width="100%" height={SWATCH_HEIGHT} style={StyleSheet.absoluteFill}>
                 <Rect
                   y={(SWATCH_HEIGHT - height) / 2}
@@ -51,12 +57,20 @@ export function ClassScale({ scale, limits, currentIndex }: ClassScaleProps) {
               </Svg>
             </View>
             {limits && (
-              <Text variant={variant} style={emphasis}>
+              <Text
+                variant={variant}
+                style={[isStacked ? styles.rowLimit : styles.columnText, emphasis]}
+              >
                 {limits[classIndex]}
               </Text>
             )}
-            <Text variant={variant} color="textSecondary" style={emphasis}>
-              {nameLines}
+            <Text
+              variant={variant}
+              color="textSecondary"
+              style={[isStacked ? styles.rowName : styles.columnText, emphasis]}
+            >
+              {/* With one word a line, a column is as wide as its longest word. */}
+              {isStacked ? name : name.replaceAll(' ', '\n')}
             </Text>
           </View>
         );
@@ -66,13 +80,12 @@ export function ClassScale({ scale, limits, currentIndex }: ClassScaleProps) {
 }
 
 const styles = StyleSheet.create({
-  scale: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 3,
-    rowGap: SPACING.sm,
-  },
+  scale: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 3 },
   column: { minWidth: '18.8%' },
-  swatch: { height: SWATCH_HEIGHT, marginBottom: SPACING.xs },
+  columnSwatch: { height: SWATCH_HEIGHT, marginBottom: SPACING.xs },
+  columnText: { paddingRight: SPACING.xs },
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  rowSwatch: { width: SPACING.xl, height: SWATCH_HEIGHT },
+  rowLimit: { minWidth: '36%' },
+  rowName: { flex: 1 },
 });

@@ -61,4 +61,4 @@ export function FertigramScreen({ navigation, route }: ScreenProps<'Fertigram'>)
   );
 }
 
-const styles = StyleSheet.create({ hint: { marginVertical: -4, textAlign: 'center' } });
+const styles = StyleSheet.create({ hint: { textAlign: 'center' } });

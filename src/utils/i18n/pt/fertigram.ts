@@ -41,7 +41,7 @@ export const fertigram: Translation<typeof en> = {
   },
   barLabel: '{{attribute}}: {{value}}, {{classLabel}}.',
   barLabelNoData: '{{attribute}}: {{classLabel}}.',
-  tapHint: 'Toque em uma barra para ver os limites das classes.',
+  tapHint: 'Toque em uma barra para ver os limites.',
   nameWithMethod: { pH: 'pH {{method}}', P: '{{name}} ({{method}})' },
   missing: {
     notMeasured: 'Não consta nesta análise',
