@@ -51,7 +51,7 @@ async function openList({ page, app }: SceneContext, samples: Sample[], data = {
 
 async function openDetail(context: SceneContext, sample: Sample, data = {}) {
   await openSample(context, sample, data);
-  await context.page.getByText(context.t('samples.history.title')).waitFor();
+  await context.page.getByText(context.t('samples.history.title'), { exact: true }).waitFor();
   await context.page.getByText(context.t('common.loading')).waitFor({ state: 'detached' });
 }
 

@@ -5,15 +5,22 @@ import { SPACING } from './theme/metrics';
 
 interface ValueRowProps {
   label: string;
+  /** Muted text after `label`, such as the name of a symbol. */
+  description?: string;
   value: string;
   unit?: string;
 }
 
 /** A read-only label and value, which a screen reader speaks together. */
-export function ValueRow({ label, value, unit }: ValueRowProps) {
+export function ValueRow({ label, description, value, unit }: ValueRowProps) {
   return (
     <View accessible style={styles.row}>
-      <Text style={styles.label}>{label}</Text>
+      <Text style={styles.label}>
+        {label}
+        {description ? (
+          <Text variant="caption" color="textSecondary">{` ${description}`}</Text>
+        ) : null}
+      </Text>
       <Text variant="bodyStrong" style={styles.value}>
         {value}
         {unit ? <Text variant="caption" color="textSecondary">{` ${unit}`}</Text> : null}

@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import Layers from 'lucide-react-native/icons/layers';
+import Stone from 'lucide-react-native/icons/stone';
 
 import { Chip } from '../../components/Chip';
 import { ResultCard } from '../../components/ResultCard';
@@ -25,7 +25,7 @@ function IndicationChip({ indication }: { indication: GypsumIndication }) {
   const { t } = useLocale();
   switch (indication) {
     case 'indicated':
-      return <Chip rating="poor" icon={Layers} label={t('gypsum.indicated')} />;
+      return <Chip rating="poor" icon={Stone} label={t('gypsum.indicated')} />;
     case 'notIndicated':
       return <Chip rating="good" icon={Check} label={t('calculation.gypsumNotRequired')} />;
     case 'notAssessed':

@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
-import Layers from 'lucide-react-native/icons/layers';
 import Mountain from 'lucide-react-native/icons/mountain';
-import { StyleSheet, View } from 'react-native';
+import Stone from 'lucide-react-native/icons/stone';
+import { Fragment } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Card } from '../../components/Card';
+import { Divider } from '../../components/Divider';
 import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 import { Touchable } from '../../components/Touchable';
+import { useStackedLayout } from '../../components/useStackedLayout';
 import { classifyFertility } from '../../services/fertility/classifyFertility';
 import {
   countClassifiedAttributes,
@@ -21,16 +25,16 @@ import type { Sample } from '../../services/records/sample';
 import type { Locale } from '../../utils/i18n/locale';
 import { useLocale } from '../../utils/i18n/useLocale';
 
-interface TileProps {
+interface Action {
   icon: LucideIcon;
   title: string;
-  caption: string;
+  subtitle: string;
   onPress(): void;
 }
 
-function Tile({ icon, title, caption, onPress }: TileProps) {
+function Tile({ icon, title, subtitle, onPress, onLayout }: Action & Pick<ViewProps, 'onLayout'>) {
   return (
-    <Card isFlush style={styles.tile}>
+    <Card isFlush onLayout={onLayout} style={styles.tile}>
       <Touchable role="button" onPress={() => onPress()} style={styles.tileContent}>
         <IconTile icon={icon} />
         <View>
@@ -38,7 +42,7 @@ function Tile({ icon, title, caption, onPress }: TileProps) {
             {title}
           </Text>
           <Text variant="small" color="textSecondary">
-            {caption}
+            {subtitle}
           </Text>
         </View>
       </Touchable>
@@ -52,38 +56,54 @@ function formatLimitingCount({ analysis }: Sample, { t }: Locale): string {
   return t('samples.tile.limitingCount', { count: countLimitingAttributes(fertility) });
 }
 
+/** Three tiles side by side if they fit, otherwise three rows. */
 export function ActionTiles({ sample }: { sample: Sample }) {
   const locale = useLocale();
   const { t } = locale;
   const navigation = useNavigation();
+  const { isStacked, onItemLayout } = useStackedLayout();
   const params = { sampleId: sample.id };
-  return (
+  const actions: Action[] = [
+    {
+      icon: ChartBar,
+      title: t('fertigram.title'),
+      subtitle: formatLimitingCount(sample, locale),
+      onPress: () => navigation.navigate('Fertigram', params),
+    },
+    {
+      icon: Mountain,
+      title: t('liming.title'),
+      subtitle: t('samples.tile.methodCount', { methodCount: LIMING_METHOD_IDS.length }),
+      onPress: () => navigation.navigate('Liming', params),
+    },
+    {
+      icon: Stone,
+      title: t('gypsum.title'),
+      subtitle: t('samples.tile.methodCount', { methodCount: GYPSUM_METHOD_IDS.length }),
+      onPress: () => navigation.navigate('Gypsum', params),
+    },
+  ];
+  return isStacked ? (
+    <Card isFlush>
+      {actions.map((action, index) => (
+        <Fragment key={action.title}>
+          {index > 0 && <Divider />}
+          <ListRow {...action} />
+        </Fragment>
+      ))}
+    </Card>
+  ) : (
     <View style={styles.tiles}>
-      <Tile
-        icon={ChartBar}
-        title={t('fertigram.title')}
-        caption={formatLimitingCount(sample, locale)}
-        onPress={() => navigation.navigate('Fertigram', params)}
-      />
-      <Tile
-        icon={Mountain}
-        title={t('liming.title')}
-        caption={t('samples.tile.methodCount', { methodCount: LIMING_METHOD_IDS.length })}
-        onPress={() => navigation.navigate('Liming', params)}
-      />
-      <Tile
-        icon={Layers}
-        title={t('gypsum.title')}
-        caption={t('samples.tile.methodCount', { methodCount: GYPSUM_METHOD_IDS.length })}
-        onPress={() => navigation.navigate('Gypsum', params)}
-      />
+      {actions.map((action) => (
+        <Tile key={action.title} {...action} onLayout={onItemLayout} />
+      ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '30%' },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: 6 },
+  tile: { minWidth: '31.5%' },
   // At this size the three Portuguese titles fit side by side on a 360-point screen.
   title: { fontSize: 16 },
   tileContent: { flexGrow: 1, gap: SPACING.sm, padding: SPACING.md, paddingRight: SPACING.xs },

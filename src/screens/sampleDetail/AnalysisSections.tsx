@@ -1,5 +1,5 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Layers from 'lucide-react-native/icons/layers';
+import Layers2 from 'lucide-react-native/icons/layers-2';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -27,8 +27,14 @@ function MeasuredValues({ analysis, unitPrefs }: { analysis: SoilAnalysis; unitP
         const value = analysis[attribute];
         if (value === undefined) return null;
         const { text, unit } = formatMeasurement(attribute, value, unitPrefs, locale);
-        const label = formatAttributeName(attribute, analysis, locale);
-        return <ValueRow key={attribute} label={label} value={text} unit={unit} />;
+        const symbol = t(`soil.symbol.${attribute}`);
+        const name = formatAttributeName(attribute, analysis, locale);
+        // pH and clay have no symbol other than their name.
+        const labels =
+          symbol === t(`soil.name.${attribute}`)
+            ? { label: name }
+            : { label: symbol, description: name };
+        return <ValueRow key={attribute} {...labels} value={text} unit={unit} />;
       })}
       {analysis.clayPct !== undefined && (
         <ValueRow
@@ -67,7 +73,7 @@ export function AnalysisSections({ sample, onAddValue }: AnalysisSectionsProps) 
         ) : (
           <Card isFlush>
             <ListRow
-              icon={Layers}
+              icon={Layers2}
               title={t('gypsum.addSubsoil')}
               subtitle={t('samples.analysis.subsoilMessage')}
               onPress={() => onAddValue({ layer: 'subsoil', attribute: 'K' })}

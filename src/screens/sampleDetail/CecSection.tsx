@@ -6,6 +6,7 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 import { useColors } from '../../components/theme/useColors';
+import { useStackedLayout } from '../../components/useStackedLayout';
 import { calculateCecShares, type CecShares } from '../../services/fertility/calculateCecShares';
 import { findMissingFields } from '../../services/fertility/classifyFertility';
 import type { SoilAnalysis, SoilField } from '../../services/soil/analysis';
@@ -21,6 +22,7 @@ interface CecSectionProps {
 function CecBar({ shares }: { shares: CecShares }) {
   const { t, formatFixed } = useLocale();
   const { cations } = useColors();
+  const { isStacked, onItemLayout } = useStackedLayout();
   const attributes = SOIL_INDEX_INPUTS.cecPh7;
   return (
     <Card>
@@ -39,7 +41,11 @@ function CecBar({ shares }: { shares: CecShares }) {
       </View>
       <View style={styles.legend}>
         {attributes.map((attribute) => (
-          <View key={attribute} style={styles.legendEntry}>
+          <View
+            key={attribute}
+            onLayout={onItemLayout}
+            style={[styles.legendEntry, isStacked && styles.stackedEntry]}
+          >
             <View style={[styles.marker, { backgroundColor: cations[attribute] }]} />
             <Text variant="small">
               {`${t(`soil.symbol.${attribute}`)} `}
@@ -89,11 +95,11 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  legendEntry: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  stackedEntry: { flexGrow: 0, minWidth: '47%' },
   marker: { width: 8, height: 8, borderRadius: 4 },
   missing: {
     flexDirection: 'row',

@@ -11,26 +11,26 @@ import { calculateSoilIndices } from '../../services/soil/calculateSoilIndices';
 import { formatLayer } from '../../services/text/formatAmounts';
 import { useLocale } from '../../utils/i18n/useLocale';
 
-const preventLineBreaks = (text: string) => text.replaceAll(' ', '\u00A0');
-
 export function SampleHero({ sample }: { sample: Sample }) {
   const locale = useLocale();
-  const labels = [
-    sample.customerName,
-    preventLineBreaks(locale.formatDate(sample.sampledAt)),
-    preventLineBreaks(formatLayer(sample.depthCm, locale)),
-  ];
   return (
     <SoilHero>
       <Text variant="largeTitle" color="textOnInverse" role="heading">
         {sample.code}
       </Text>
+      {sample.customerName !== '' && (
+        <Text variant="caption" color="textSecondaryOnInverse">
+          {sample.customerName}
+        </Text>
+      )}
       <Text variant="caption" color="textSecondaryOnInverse">
-        {labels.filter(Boolean).join(' · ')}
+        {`${locale.formatDate(sample.sampledAt)} · ${formatLayer(sample.depthCm, locale)}`}
       </Text>
       {sample.location !== '' && (
         <View style={styles.location}>
-          <Icon icon={MapPin} size={14} color="textSecondaryOnInverse" />
+          <View style={styles.pin}>
+            <Icon icon={MapPin} size={14} color="textSecondaryOnInverse" />
+          </View>
           <Text variant="caption" color="textSecondaryOnInverse" style={styles.locationText}>
             {sample.location}
           </Text>
@@ -47,7 +47,8 @@ export function SampleHero({ sample }: { sample: Sample }) {
 }
 
 const styles = StyleSheet.create({
-  location: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  location: { flexDirection: 'row', gap: SPACING.xs },
+  pin: { paddingTop: 2 },
   locationText: { flex: 1 },
   indices: { marginTop: SPACING.sm },
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import Layers from 'lucide-react-native/icons/layers';
 import Mountain from 'lucide-react-native/icons/mountain';
 import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
+import Stone from 'lucide-react-native/icons/stone';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -64,7 +64,7 @@ export const HistoryRow = memo(function HistoryRow({ entry, sample }: HistoryRow
       onPress={() => navigation.navigate('Recommendation', { recommendationId: recommendation.id })}
       style={styles.row}
     >
-      <IconTile icon={recommendation.kind === 'liming' ? Mountain : Layers} />
+      <IconTile icon={recommendation.kind === 'liming' ? Mountain : Stone} />
       <View style={styles.content}>
         <View style={styles.heading}>
           <Text variant="bodyStrong" style={styles.title}>
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACING.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexBasis: '55%' },
   notes: {
     flexDirection: 'row',
     flexWrap: 'wrap',

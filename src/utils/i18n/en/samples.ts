@@ -42,7 +42,7 @@ export const samples = {
   },
   analysis: {
     title: 'Analysis',
-    texture: 'Texture',
+    texture: 'Soil type',
     emptyTitle: 'Add the lab’s results',
     emptyMessage: 'This sample has no values yet.',
     subsoilMessage: 'Optional. They tell if gypsum is needed.',

@@ -45,7 +45,7 @@ export const samples: Translation<typeof en> = {
   },
   analysis: {
     title: 'Análise',
-    texture: 'Textura',
+    texture: 'Tipo de solo',
     emptyTitle: 'Informar os resultados',
     emptyMessage: 'Esta amostra ainda não tem valores.',
     subsoilMessage: 'Opcional. Indicam se a gessagem é necessária.',
@@ -57,7 +57,7 @@ export const samples: Translation<typeof en> = {
     emptyMessage: 'As que você salvar em Calagem ou Gessagem aparecem aqui, com seus PDFs.',
     liming: 'Calcário',
     gypsum: 'Gesso',
-    earlierValues: 'Baseada em valores anteriores',
+    earlierValues: 'Valores anteriores',
     estimate: 'Estimativa',
     notRequired: 'Não necessário',
     pdfCount_one: 'PDF',
