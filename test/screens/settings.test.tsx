@@ -29,6 +29,7 @@ describe('language', () => {
     keyValueStore.setItem.mockRejectedValue(new Error('Disk full.'));
     await pressRadio('Português');
     expect(await screen.findByText('Could not save')).toBeOnTheScreen();
+    expect(screen.getByText(/^The setting was not changed/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Same as the phone' })).toBeChecked();
   });
 });
@@ -61,6 +62,7 @@ describe('default units', () => {
     await pressButton(/^Default units/);
     await pressRadio(/^mmolc/);
     expect(await screen.findByText('Could not save')).toBeOnTheScreen();
+    expect(screen.getByText(/^The setting was not changed/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: /^cmolc/ })).toBeChecked();
   });
 });

@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { UnitSelector } from '../../components/fields/UnitSelector';
 import { Text } from '../../components/Text';
-import { RADII, SPACING } from '../../components/theme/metrics';
+import { createStyles } from '../../components/theme/createStyles';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../components/theme/metrics';
 import type { Unit, UnitAttribute } from '../../services/soil/units';
 import { getUnitOptions } from '../../services/text/getUnitOptions';
 import { useLocale } from '../../utils/i18n/useLocale';
@@ -15,6 +16,7 @@ interface AttributeUnitRowProps {
 
 export function AttributeUnitRow({ attribute, unit, onChange }: AttributeUnitRowProps) {
   const { t } = useLocale();
+  const styles = useStyles();
   const symbol = t(`soil.symbol.${attribute}`);
   const name = t(`soil.name.${attribute}`);
   return (
@@ -34,14 +36,23 @@ export function AttributeUnitRow({ attribute, unit, onChange }: AttributeUnitRow
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.sm,
-    paddingLeft: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
   },
   label: { flex: 1 },
-  selector: { minWidth: 120, alignSelf: 'center', borderRadius: RADII.input },
-});
+  selector: {
+    minWidth: 120,
+    // The picker inside the border remains a full touch target.
+    minHeight: MIN_TOUCH_SIZE + 2,
+    alignSelf: 'center',
+    borderRadius: RADII.input,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -41,7 +41,7 @@ export function DefaultUnitsScreen() {
   return (
     <Screen
       header={<ScreenHeader title={t('settings.units.title')} />}
-      footer={hasFailed && <SaveErrorNotice />}
+      footer={hasFailed && <SaveErrorNotice message={t('settings.saveErrorMessage')} />}
     >
       <Notice tone="info" message={t('settings.units.intro')} />
       <Section title={t('settings.units.presetSection')}>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
@@ -23,7 +23,11 @@ export function LicencesScreen() {
         data={licences}
         keyExtractor={({ name }) => name}
         contentContainerStyle={LIST_STYLE}
-        ListHeaderComponent={<Text color="textSecondary">{t('about.licences.hint')}</Text>}
+        ListHeaderComponent={
+          <Text variant="caption" color="textSecondary" style={styles.hint}>
+            {t('about.licences.hint')}
+          </Text>
+        }
         renderItem={({ item }) => (
           <Card isFlush>
             <ListRow
@@ -46,3 +50,7 @@ export function LicencesScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+});

@@ -22,7 +22,7 @@ export function LanguageSection() {
   const { saveChoice, hasFailed } = useSettingsChoice();
   return (
     <Section title={t('settings.language.title')}>
-      {hasFailed && <SaveErrorNotice />}
+      {hasFailed && <SaveErrorNotice message={t('settings.saveErrorMessage')} />}
       <Card isFlush style={styles.card}>
         <RadioList
           label={t('settings.language.title')}

@@ -30,5 +30,6 @@ export const settings = {
     system: 'Same as the phone',
     hint: 'New reports are written in this language too.',
   },
+  saveErrorMessage: 'The setting was not changed. Free up storage on the phone and try again.',
   aboutHint: 'Privacy, sources and licences',
 } as const;

@@ -33,5 +33,6 @@ export const settings: Translation<typeof en> = {
     system: 'Igual ao do celular',
     hint: 'Os laudos novos também saem neste idioma.',
   },
+  saveErrorMessage: 'O ajuste não foi alterado. Libere espaço no celular e tente de novo.',
   aboutHint: 'Privacidade, fontes e licenças',
 };
