@@ -28,7 +28,7 @@ function getButtonColors(variant: ButtonVariant | 'disabled', colors: Colors) {
     case 'secondary':
       return { fill: colors.primaryContainer, text: colors.primary };
     case 'destructive':
-      return colors.ratings.critical;
+      return { fill: colors.error, text: colors.surface };
     case 'plain':
       return { fill: 'transparent', text: colors.primary };
     case 'disabled':

@@ -61,6 +61,9 @@ const useStyles = createStyles((colors) => ({
     width: '100%',
     maxWidth: 380,
     borderRadius: RADII.resultCard,
+    // In the dark theme the scrim alone does not separate the dialog from the cards behind it.
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLocale } from '../../utils/i18n/useLocale';
+import { Divider } from '../Divider';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { COLUMN_STYLE, SPACING } from '../theme/metrics';
@@ -47,13 +48,14 @@ export function ScreenHeader({
             </Text>
           ) : null}
           {subtitle ? (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}
         </View>
         {children}
       </View>
+      {!isInverse && <Divider />}
     </HeaderSurface>
   );
 }
@@ -64,7 +66,9 @@ const styles = StyleSheet.create({
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
-    padding: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingTop: SPACING.sm,
+    paddingBottom: 6,
   },
   titles: { flex: 1, paddingRight: SPACING.sm },
 });

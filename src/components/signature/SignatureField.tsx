@@ -106,6 +106,6 @@ const styles = StyleSheet.create({
   },
   image: { flex: 1, margin: SPACING.sm },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
-  drawingActions: { flexDirection: 'row', alignItems: 'center' },
-  textButton: { maxWidth: '100%', paddingHorizontal: SPACING.xs },
+  drawingActions: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  textButton: { maxWidth: '100%', gap: SPACING.xs, paddingHorizontal: 0 },
 });

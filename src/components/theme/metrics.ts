@@ -14,7 +14,7 @@ export const PAGE_CONTENT_STYLE = {
   ...COLUMN_STYLE,
   flexGrow: 1,
   paddingHorizontal: PAGE_MARGIN,
-  paddingTop: SPACING.sm,
+  paddingTop: SPACING.md,
   paddingBottom: SPACING.xl,
   gap: SPACING.md,
 } as const;
