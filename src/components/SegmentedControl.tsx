@@ -76,7 +76,7 @@ const useStyles = createStyles((colors) => ({
   },
   // The background shows through the gaps as dividers.
   emptyTrack: { borderColor: colors.inputBorder, backgroundColor: colors.inputBorder },
-  invalidTrack: { borderWidth: 2, borderColor: colors.error },
+  invalidTrack: { borderWidth: 2, borderColor: colors.ratings.critical.bar },
   segment: {
     flexGrow: 1,
     maxWidth: '100%',
