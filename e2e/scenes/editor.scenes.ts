@@ -44,7 +44,7 @@ defineScene('editor-subsoil', async ({ page, app, t }) => {
   const subsoil = { K: 39.1, Ca: 0.4, Mg: 0.2, Al: 0.8, HAl: 4.3, clayPct: 62 };
   await app.open({ samples: [buildSample({ subsoil })] });
   await page.getByRole('button', { name: /Talhão 4/ }).click();
-  await getButton(page, t('editor.editTitle')).click();
+  await getButton(page, t('samples.edit')).click();
   await getTextbox(page, t('editor.subsoilField', { name: t('soil.name.clayPct') })).focus();
 });
 

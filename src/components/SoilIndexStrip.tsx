@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SoilIndex, SoilIndices } from '../services/soil/calculateSoilIndices';
+import type { SoilIndices } from '../services/soil/calculateSoilIndices';
 import type { UnitPrefs } from '../services/soil/units';
 import { formatSoilIndex } from '../services/text/formatSoilValue';
 import { useLocale } from '../utils/i18n/useLocale';
@@ -9,12 +9,29 @@ import { Text } from './Text';
 import { SPACING } from './theme/metrics';
 
 const DISPLAYED_INDICES = ['sumOfBases', 'cecPh7', 'baseSaturationPct', 'alSaturationPct'] as const;
+type DisplayedIndex = (typeof DISPLAYED_INDICES)[number];
 
-const IndexLabel = memo(function IndexLabel({ index, unit }: { index: SoilIndex; unit: string }) {
+/** The four columns share one line, which has no room for larger text. */
+const MAX_FONT_SCALE = 1.2;
+
+const PERCENT_SIGN = (
+  <Text variant="small" color="textSecondaryOnInverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+    {' %'}
+  </Text>
+);
+
+const IndexLabel = memo(function IndexLabel({
+  index,
+  unit,
+}: {
+  index: DisplayedIndex;
+  unit: string;
+}) {
   const { t } = useLocale();
+  const symbol = t(index === 'cecPh7' ? 'soil.cec' : `soil.symbol.${index}`);
   return (
-    <Text variant="small" color="textSecondaryOnInverse" maxFontSizeMultiplier={1.3}>
-      {`${t(`soil.symbol.${index}`)} ${unit.replace('/dm³', '')}`}
+    <Text variant="small" color="textSecondaryOnInverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      {unit === '%' ? symbol : `${symbol} · ${unit.replace('/dm³', '')}`}
     </Text>
   );
 });
@@ -33,10 +50,16 @@ export function SoilIndexStrip({ indices, unitPrefs }: SoilIndexStripProps) {
         const value = indices[index];
         const { text, unit } = formatSoilIndex(index, value ?? 0, unitPrefs, locale);
         return (
-          <View key={index} accessible testID={`index-${index}`} style={styles.cell}>
+          <View
+            key={index}
+            accessible
+            testID={`index-${index}`}
+            style={unit === '%' ? styles.cell : styles.wideCell}
+          >
             <IndexLabel index={index} unit={unit} />
-            <Text variant="metric" color="textOnInverse" maxFontSizeMultiplier={1.2}>
+            <Text variant="metric" color="textOnInverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {value === undefined ? '–' : text}
+              {value !== undefined && unit === '%' && PERCENT_SIGN}
             </Text>
           </View>
         );
@@ -46,6 +69,7 @@ export function SoilIndexStrip({ indices, unitPrefs }: SoilIndexStripProps) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
-  cell: { flexGrow: 1, minWidth: 52 },
+  strip: { flexDirection: 'row', gap: SPACING.xs },
+  cell: { flex: 5 },
+  wideCell: { flex: 6 },
 });

@@ -89,7 +89,7 @@ test('shows the range error of a mismatch that is kept as typed', async () => {
   fillField('Clay', '540');
   await pressButton('Save');
 
-  await pressButton('Keep as typed');
+  await pressButton('Save as typed');
 
   expect(await screen.findByText('Enter a value between 0 and 100 %.')).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ async function enlargeText(page: Page): Promise<void> {
     for (const { element, fontSize, lineHeight } of sizes) {
       // Text of a fixed bar carries a lower limit, which only the phone can read from its props.
       const scale = element.closest('[role=tablist], [data-testid^=index-]')
-        ? 1.25
+        ? 1.2
         : scales[Math.round(fontSize)];
       element.style.fontSize = `${fontSize * scale}px`;
       if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
@@ -36,7 +36,8 @@ async function enlargeText(page: Page): Promise<void> {
 
 function measureHiddenHeight(page: Page): Promise<number> {
   return page.evaluate(() => {
-    const scrollViews = [...document.querySelectorAll('div')].filter(
+    const topLayer = document.querySelector('[role=dialog]') ?? document;
+    const scrollViews = [...topLayer.querySelectorAll('div')].filter(
       (element) => getComputedStyle(element).overflowY === 'auto',
     );
     return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));

@@ -22,12 +22,22 @@ interface DialogProps {
   /** Listed above the cancel button. */
   actions: readonly DialogAction[];
   cancelLabel?: string;
+  /** Set it when going back is the recommended answer. */
+  isCancelPrimary?: boolean;
   onCancel(): void;
   children?: ReactNode;
 }
 
 /** A question that is open for as long as it is mounted. */
-export function Dialog({ title, message, actions, cancelLabel, onCancel, children }: DialogProps) {
+export function Dialog({
+  title,
+  message,
+  actions,
+  cancelLabel,
+  isCancelPrimary = false,
+  onCancel,
+  children,
+}: DialogProps) {
   const { t } = useLocale();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -43,11 +53,15 @@ export function Dialog({ title, message, actions, cancelLabel, onCancel, childre
         </Text>
         <Text color="textSecondary">{message}</Text>
         {children}
-        <View style={styles.actions}>
+        <View style={[styles.actions, isCancelPrimary && styles.cancelFirst]}>
           {actions.map((action, index) => (
             <Button key={index} {...action} />
           ))}
-          <Button variant="plain" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
+          <Button
+            variant={isCancelPrimary ? 'primary' : 'plain'}
+            label={cancelLabel ?? t('common.cancel')}
+            onPress={onCancel}
+          />
         </View>
       </ScrollView>
     </Overlay>
@@ -67,5 +81,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   content: { gap: SPACING.md, padding: SPACING.xl, paddingBottom: SPACING.md },
+  cancelFirst: { flexDirection: 'column-reverse' },
   actions: { gap: SPACING.sm, marginTop: SPACING.sm },
 }));

@@ -11,47 +11,54 @@ import type { SoilField } from '../../services/soil/analysis';
 import { getUnitLabel } from '../../services/soil/units';
 import { useLocale } from '../../utils/i18n/useLocale';
 
+interface Column {
+  title: string;
+  form: SampleForm;
+}
+
+function ComparisonRow({ field, columns }: { field: SoilField; columns: readonly Column[] }) {
+  const locale = useLocale();
+  const styles = useStyles();
+  const symbol = locale.t(`soil.symbol.${field.attribute}`);
+  const units = columns.map(({ form }) => getDisplayUnit(field.attribute, form.unitPrefs));
+  const doUnitsDiffer = new Set(units).size > 1;
+  return (
+    <View accessible style={styles.row}>
+      {columns.map(({ title, form }, index) => (
+        <Text key={title} variant="small" color="textSecondary" style={styles.cell}>
+          {field.layer === 'subsoil' ? `${symbol} (20–40) ` : `${symbol} `}
+          <Text variant="captionStrong">{getEntryText(form, field, locale)}</Text>{' '}
+          <Text
+            variant={doUnitsDiffer ? 'smallStrong' : 'small'}
+            color={doUnitsDiffer ? 'primary' : 'textSecondary'}
+          >
+            {units[index] && getUnitLabel(units[index])}
+          </Text>
+        </Text>
+      ))}
+    </View>
+  );
+}
+
 interface ComparisonTableProps {
   fields: readonly SoilField[];
-  columns: readonly { title: string; form: SampleForm }[];
+  columns: readonly Column[];
 }
 
 /** Shows `fields` as they would read in each alternative form, to check against the lab sheet. */
 export function ComparisonTable({ fields, columns }: ComparisonTableProps) {
-  const locale = useLocale();
   const styles = useStyles();
   return (
     <View style={styles.table}>
       <View style={styles.row}>
-        <View style={styles.symbol} />
         {columns.map(({ title }) => (
-          <Text key={title} variant="smallStrong" color="textSecondary" style={styles.cell}>
+          <Text key={title} variant="smallStrong" style={styles.cell}>
             {title}
           </Text>
         ))}
       </View>
       {fields.map((field) => (
-        <View key={getFieldName(field)} accessible style={styles.row}>
-          <View style={styles.symbol}>
-            <Text variant="captionStrong">{locale.t(`soil.symbol.${field.attribute}`)}</Text>
-            {field.layer === 'subsoil' && (
-              <Text variant="small" color="textSecondary">
-                20–40
-              </Text>
-            )}
-          </View>
-          {columns.map(({ title, form }) => {
-            const unit = getDisplayUnit(field.attribute, form.unitPrefs);
-            return (
-              <Text key={title} variant="captionStrong" style={styles.cell}>
-                {getEntryText(form, field, locale)}
-                <Text variant="small" color="textSecondary">
-                  {unit && ` ${getUnitLabel(unit)}`}
-                </Text>
-              </Text>
-            );
-          })}
-        </View>
+        <ComparisonRow key={getFieldName(field)} field={field} columns={columns} />
       ))}
     </View>
   );
@@ -59,12 +66,11 @@ export function ComparisonTable({ fields, columns }: ComparisonTableProps) {
 
 const useStyles = createStyles((colors) => ({
   table: {
-    gap: SPACING.xs,
+    gap: 6,
     padding: SPACING.md,
     borderRadius: RADII.input,
     backgroundColor: colors.background,
   },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  symbol: { flex: 1 },
-  cell: { flex: 2.3 },
+  cell: { flex: 1 },
 }));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
@@ -13,14 +13,14 @@ export function EditorHeader() {
   const code = useEditorState(({ form }) => form.code.trim());
   return (
     <ScreenHeader
-      title={t(isNew ? 'editor.newTitle' : 'editor.editTitle')}
+      title={t(isNew ? 'editor.newTitle' : 'samples.edit')}
       subtitle={code}
       dismissal="cancel"
     >
       <IconButton
-        icon={ArrowLeftRight}
+        icon={ArrowRightLeft}
         color="primary"
-        label={t('editor.openConverter')}
+        label={t('converter.title')}
         onPress={() => navigation.navigate('UnitConverter')}
       />
     </ScreenHeader>

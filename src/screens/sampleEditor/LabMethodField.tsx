@@ -1,8 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-
-import { FieldError } from '../../components/fields/FieldError';
+import { Field } from '../../components/fields/Field';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { SPACING } from '../../components/theme/metrics';
 import {
   P_EXTRACTORS,
   PH_METHODS,
@@ -23,16 +20,14 @@ export function LabMethodField({ name }: { name: 'pHMethod' | 'pExtractor' }) {
       ? PH_METHODS.map((method) => ({ value: method, label: t(`soil.pHMethod.${method}`) }))
       : P_EXTRACTORS.map((method) => ({ value: method, label: t(`soil.pExtractor.${method}`) }));
   return (
-    <View style={styles.field}>
+    <Field label={t(`editor.${name}`)} error={error}>
       <SegmentedControl<PhMethod | PExtractor>
         label={t(`editor.${name}`)}
         options={options}
         value={value}
+        isInvalid={error !== undefined}
         onChange={(method) => updateForm((form) => ({ ...form, [name]: method }))}
       />
-      {error !== undefined && <FieldError message={error} />}
-    </View>
+    </Field>
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: SPACING.xs } });

@@ -3,38 +3,45 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { classifyTexture } from '../../services/fertility/classifyTexture';
-import type { Rating } from '../../services/fertility/rating';
-import { getFieldName } from '../../services/sampleForm/formFields';
-import type { SoilField } from '../../services/soil/analysis';
-import { formatFertilityClass } from '../../services/text/formatFertilityClass';
-import type { EditorState } from '../../store/createEditorStore';
-import type { Locale } from '../../utils/i18n/locale';
+import type { FertilityAttribute } from '../../services/fertility/fertilityAttribute';
+import type { SoilAttribute, SoilField } from '../../services/soil/analysis';
+import { formatClassName } from '../../services/text/formatFertilityClass';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { useEditorState } from './editorContext';
 
 /** Unseen text that gives every label the same width, which grows with the phone's text size. */
 const LABEL_SIZER = '0'.repeat(15);
 
-/** The fertility classes are those of the topsoil, so a subsoil field shows only its texture. */
-function describeClass(
-  field: SoilField,
-  { errors, layers, fertility }: EditorState,
-  locale: Locale,
-): { label: string; rating?: Rating } | undefined {
-  const { layer, attribute } = field;
-  const value = layers[layer][attribute];
-  if (value === undefined || errors[getFieldName(field)]) return undefined;
-  if (attribute === 'clayPct') return { label: locale.t(`soil.texture.${classifyTexture(value)}`) };
-  if (layer === 'subsoil' || attribute === 'remainingP') return undefined;
-  const classification = fertility[attribute];
-  if (classification.status !== 'classified') return undefined;
-  return { label: formatFertilityClass(classification, locale), rating: classification.rating };
+function TextureChip({ layer }: { layer: SoilField['layer'] }) {
+  const { t } = useLocale();
+  const texture = useEditorState(({ layers, errors }) => {
+    const { clayPct } = layers[layer];
+    return clayPct === undefined || errors[`${layer}.clayPct`]
+      ? undefined
+      : classifyTexture(clayPct);
+  });
+  return texture && <Chip label={t(`soil.texture.${texture}`)} />;
 }
 
-function ClassChip({ field }: { field: SoilField }) {
+function FertilityChip({ attribute }: { attribute: SoilAttribute & FertilityAttribute }) {
   const locale = useLocale();
-  const chipProps = useEditorState((state) => describeClass(field, state, locale));
-  return chipProps && <Chip {...chipProps} />;
+  const fertilityClass = useEditorState(({ fertility, errors }) => {
+    const classification = fertility[attribute];
+    if (classification.status !== 'classified' || errors[`topsoil.${attribute}`]) return undefined;
+    const { table, classIndex, rating } = classification;
+    return { scale: table.scale, classIndex, rating };
+  });
+  if (!fertilityClass) return null;
+  const { scale, classIndex, rating } = fertilityClass;
+  return <Chip label={formatClassName(scale, classIndex, locale)} rating={rating} />;
+}
+
+/** The fertility classes are those of the topsoil, so a subsoil field shows only its texture. */
+function ClassChip({ layer, attribute }: SoilField) {
+  if (attribute === 'clayPct') return <TextureChip layer={layer} />;
+  return (
+    layer === 'topsoil' && attribute !== 'remainingP' && <FertilityChip attribute={attribute} />
+  );
 }
 
 /** The symbol and name of a field, over the class of its value. */
@@ -55,12 +62,19 @@ export function MeasurementLabel({ field }: { field: SoilField }) {
         {symbol}
         {name !== symbol && <Text variant="caption" color="textSecondary">{` ${name}`}</Text>}
       </Text>
-      <ClassChip field={field} />
+      <ClassChip {...field} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { maxWidth: '100%', alignItems: 'flex-start' },
-  sizer: { height: 0, opacity: 0, overflow: 'hidden' },
+  // As tall as with its chip, so that the first digit does not move the field.
+  label: {
+    maxWidth: '100%',
+    minHeight: 48,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    gap: 2,
+  },
+  sizer: { height: 0, opacity: 0, overflow: 'hidden', marginBottom: -2 },
 });

@@ -8,6 +8,11 @@ import { useLocale } from '../../utils/i18n/useLocale';
 import { ComparisonTable } from './ComparisonTable';
 import { useEditorState } from './editorContext';
 
+function getMessageKey({ readings }: UnitReview) {
+  if (readings.length === 0) return 'reviewMessage';
+  return readings.length === 1 ? 'message' : 'askSheetUnit';
+}
+
 function formatCauses({ mismatches }: UnitReview, { t }: Locale): string {
   const bullet = mismatches.length > 1 ? '• ' : '';
   return mismatches
@@ -48,7 +53,7 @@ export function MismatchDialog({ review, onChoose, onKeep, onCancel }: MismatchD
   if (readings.every(({ changedFields }) => changedFields.length > 0)) {
     actions.push({
       label: t('editor.mismatch.saveAsTyped'),
-      variant: isAmbiguous ? 'plain' : 'secondary',
+      variant: readings.length === 1 ? 'secondary' : 'plain',
       onPress: onKeep,
     });
   }
@@ -65,10 +70,11 @@ export function MismatchDialog({ review, onChoose, onKeep, onCancel }: MismatchD
 
   return (
     <Dialog
-      title={t('editor.mismatch.title')}
-      message={t(isAmbiguous ? 'editor.mismatch.askSheetUnit' : 'editor.mismatch.message')}
+      title={t(readings.length > 0 ? 'editor.mismatch.title' : 'editor.mismatch.reviewTitle')}
+      message={t(`editor.mismatch.${getMessageKey(review)}`)}
       actions={actions}
       cancelLabel={t('editor.mismatch.review')}
+      isCancelPrimary={readings.length === 0}
       onCancel={onCancel}
     >
       <Notice tone="warning" message={formatCauses(review, locale)} />

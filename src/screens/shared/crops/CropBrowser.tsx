@@ -10,11 +10,12 @@ import { IconButton } from '../../../components/IconButton';
 import { COLUMN_STYLE, PAGE_MARGIN, SPACING } from '../../../components/theme/metrics';
 import { useLocale } from '../../../utils/i18n/useLocale';
 import { CropList, type CropListProps } from './CropList';
+import { CropMatches } from './CropMatches';
 
 const SEARCH_DELAY_MS = 150;
 
 /** The crop table under its search field. */
-export function CropBrowser(listProps: Omit<CropListProps, 'query'>) {
+export function CropBrowser({ header, onSelect }: CropListProps) {
   const { t } = useLocale();
   const [text, setText] = useState('');
   const [query] = useDebounce(text.trim(), SEARCH_DELAY_MS);
@@ -37,11 +38,17 @@ export function CropBrowser(listProps: Omit<CropListProps, 'query'>) {
           }
         />
       </View>
-      <CropList query={query} {...listProps} />
+      {query !== '' && <CropMatches query={query} onSelect={onSelect} />}
+      {/* The table stays mounted during a search, because removing its rows takes several frames. */}
+      <View style={query === '' ? styles.table : styles.hidden}>
+        <CropList header={header} onSelect={onSelect} />
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  table: { flex: 1 },
+  hidden: { display: 'none' },
   search: { ...COLUMN_STYLE, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.xs },
 });

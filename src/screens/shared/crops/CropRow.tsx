@@ -6,6 +6,7 @@ import { createStyles } from '../../../components/theme/createStyles';
 import { RADII, SPACING } from '../../../components/theme/metrics';
 import { Touchable } from '../../../components/Touchable';
 import { getCropName, type Crop } from '../../../services/crops/crops';
+import { usePreferences } from '../../../store/hooks';
 import { useLocale } from '../../../utils/i18n/useLocale';
 
 interface CropRowProps {
@@ -13,19 +14,13 @@ interface CropRowProps {
   /** The rows of a group share one card, whose corners the first and the last one draw. */
   isFirst: boolean;
   isLast: boolean;
-  isSelected: boolean;
   onPress(crop: Crop): void;
 }
 
-export const CropRow = memo(function CropRow({
-  crop,
-  isFirst,
-  isLast,
-  isSelected,
-  onPress,
-}: CropRowProps) {
+export const CropRow = memo(function CropRow({ crop, isFirst, isLast, onPress }: CropRowProps) {
   const { t, language, formatNumber, formatFixed } = useLocale();
   const styles = useStyles();
+  const isSelected = usePreferences(({ limingForm }) => limingForm.cropId === crop.id);
   return (
     <Touchable
       role="button"

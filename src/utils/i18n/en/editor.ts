@@ -1,7 +1,5 @@
 export const editor = {
   newTitle: 'New sample',
-  editTitle: 'Edit sample',
-  openConverter: 'Unit converter',
   saveAndAddNext: 'Save and add next',
   savedPrevious: '{{code}} was saved. Type the next sample.',
   draftRestored: 'What you had typed before the app closed is back. It has not been saved yet.',
@@ -11,7 +9,7 @@ export const editor = {
   location: 'Location',
   sampledAt: 'Sampling date',
   depth: 'Depth sampled',
-  depthHint: 'Depth counts from the surface. Results for 20–40 cm go under Subsoil.',
+  depthHint: 'Depth counts from the surface. Results for 20–40\u00a0cm go under Subsoil.',
   unitSystem: 'Units on your lab report',
   unitSystemHint: 'Leave blank whatever the lab did not measure.',
   section: {
@@ -41,6 +39,8 @@ export const editor = {
   mismatch: {
     title: 'Check the units',
     message: 'A wrong unit can make the dose ten times too large or too small.',
+    reviewTitle: 'Check the values',
+    reviewMessage: 'Compare them with the lab report before saving.',
     askSheetUnit:
       'These numbers fit either unit, and the two doses differ tenfold. Which one does the lab report give for Ca?',
     sheetIsIn: 'It is in {{unit}}',
@@ -56,7 +56,7 @@ export const editor = {
     typed: 'As typed',
     corrected: 'Corrected',
     saveCorrected: 'Save corrected values',
-    saveAsTyped: 'Keep as typed',
+    saveAsTyped: 'Save as typed',
     review: 'Back to the form',
   },
 } as const;

@@ -43,5 +43,6 @@ export const soil = {
   },
   subsoil: 'Subsoil, 20–40 cm',
   layer: '0–{{depth}} cm',
+  cec: 'CEC',
   checkCec: 'Check CEC data',
 } as const;

@@ -3,8 +3,6 @@ import type { Translation } from '../translation';
 
 export const editor: Translation<typeof en> = {
   newTitle: 'Nova amostra',
-  editTitle: 'Editar amostra',
-  openConverter: 'Conversor de unidades',
   saveAndAddNext: 'Salvar e criar outra',
   savedPrevious: 'A amostra {{code}} foi salva. Digite a próxima.',
   draftRestored: 'Recuperamos o que você digitou antes de o app fechar. Ainda não foi salvo.',
@@ -14,7 +12,7 @@ export const editor: Translation<typeof en> = {
   location: 'Local',
   sampledAt: 'Data da coleta',
   depth: 'Profundidade',
-  depthHint: 'A profundidade conta desde a superfície. Resultados de 20–40 cm vão em Subsolo.',
+  depthHint: 'A profundidade conta desde a superfície. Resultados de 20–40\u00a0cm vão em Subsolo.',
   unitSystem: 'Unidades do laudo do laboratório',
   unitSystemHint: 'Deixe em branco o que o laboratório não mediu.',
   section: {
@@ -45,6 +43,8 @@ export const editor: Translation<typeof en> = {
   mismatch: {
     title: 'Confira as unidades',
     message: 'Uma unidade errada pode deixar a dose dez vezes maior ou menor.',
+    reviewTitle: 'Confira os valores',
+    reviewMessage: 'Compare com o laudo do laboratório antes de salvar.',
     askSheetUnit:
       'Estes números cabem nas duas unidades, e a dose muda dez vezes. Em qual delas o laudo do laboratório traz o Ca?',
     sheetIsIn: 'Está em {{unit}}',
@@ -61,7 +61,7 @@ export const editor: Translation<typeof en> = {
     typed: 'Digitado',
     corrected: 'Corrigido',
     saveCorrected: 'Salvar valores corrigidos',
-    saveAsTyped: 'Manter como digitei',
+    saveAsTyped: 'Salvar como digitei',
     review: 'Voltar ao formulário',
   },
 };

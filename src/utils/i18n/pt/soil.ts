@@ -46,5 +46,6 @@ export const soil: Translation<typeof en> = {
   },
   subsoil: 'Subsolo, 20–40 cm',
   layer: '0–{{depth}} cm',
+  cec: 'CTC',
   checkCec: 'Verifique os dados da CTC',
 };
