@@ -4,6 +4,7 @@ import {
   buildLongestDetails,
   renderReportCase,
   REPORT_CASES,
+  REPORT_CREATED_AT,
   REPORT_DETAILS,
 } from '../../test/fixtures/reportCases';
 import { buildSample } from '../../test/fixtures/samples';
@@ -56,7 +57,12 @@ async function openPreview(
 ) {
   const { language } = scene;
   const html = renderReportCase(recommendation, { language, details, ...settings });
-  const report = buildReport({ ...details, recommendationId: recommendation.id, html });
+  const report = buildReport({
+    ...details,
+    recommendationId: recommendation.id,
+    html,
+    createdAt: REPORT_CREATED_AT,
+  });
   await openRecommendation(scene, recommendation, { reports: [report] });
   await pressButton(scene.page, /PDF ·/);
   await expect(scene.page.getByTitle(scene.t('report.preview.title'))).toBeVisible();

@@ -21,9 +21,9 @@ test('a screen reader hears the ten bars in order, each as one sentence', async 
     'Magnesium: 0.9 cmolc/dm³, Medium.',
     'Aluminium: 0.6 cmolc/dm³, Medium.',
     'Potential acidity: 7.6 cmolc/dm³, High.',
-    'Base saturation: 26.7 %, Low.',
-    'Aluminium saturation: 17.8 %, Low.',
-    'Organic matter: 3.9 %, Medium.',
+    'Base saturation: 26.7%, Low.',
+    'Aluminium saturation: 17.8%, Low.',
+    'Organic matter: 3.9%, Medium.',
   ]);
 });
 
@@ -40,7 +40,7 @@ test('pressing a bar shows its class limits, its meaning and its table', async (
 
   expect(screen.getByText('> 18')).toBeOnTheScreen();
   expect(screen.getByText(/^Phosphorus drives/)).toBeOnTheScreen();
-  expect(screen.getByText(/^Mehlich-1, clay 35–60 %/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Mehlich-1, clay 35–60%/)).toBeOnTheScreen();
 });
 
 test('pressing an expanded bar hides its class limits', async () => {

@@ -30,13 +30,13 @@ test('says that gypsum is not required when no criterion is met', async () => {
   await openGypsum(FERTILE_SUBSOIL);
 
   expect(getResult().getByText('Gypsum not required')).toBeOnTheScreen();
-  expect(screen.getAllByText('Not met')).toHaveLength(3);
+  expect(screen.getAllByText('Does not indicate')).toHaveLength(3);
 });
 
 test('blocks a method that an incomplete subsoil cannot decide', async () => {
   await openGypsum({ Ca: 2.4, Mg: 0.8, K: 40 });
 
-  expect(getResult().getByText('Missing Al at 20–40 cm')).toBeOnTheScreen();
+  expect(getResult().getByText('Missing Al in the subsoil')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Save recommendation' })).toBeDisabled();
 });
 

@@ -34,6 +34,12 @@ test('says why the action is disabled before a target is set', async () => {
   expect(screen.getByText('Choose a crop or enter V2 to continue.')).toBeOnTheScreen();
 });
 
+test('asks for a crop in place of the first result', async () => {
+  await openLiming();
+
+  expect(getResult().getByText('Choose a crop')).toBeOnTheScreen();
+});
+
 test('lists the results of unselected methods once a crop is chosen', async () => {
   await openLiming();
 
@@ -47,7 +53,7 @@ test('shows V now, after liming and at the maximum of the crop', async () => {
 
   await chooseCrop(/^Maize/);
 
-  for (const reading of ['V now 26.7%', 'after 50.0%', 'crop max 70%']) {
+  for (const reading of ['V now 26.7%', 'after 50.0%', 'max 70%']) {
     expect(getResult().getByText(reading)).toBeOnTheScreen();
   }
 });
@@ -57,7 +63,7 @@ test('warns when the dose takes V past the maximum', async () => {
 
   fillField('Target V2', '95');
 
-  expect(screen.getByText(/above the maximum of 90%/)).toBeOnTheScreen();
+  expect(screen.getByText(/above the maximum of 90%\. Review the target/)).toBeOnTheScreen();
 });
 
 test("restores the crop's target after an edit", async () => {
@@ -76,7 +82,7 @@ test('replaces the result with the limit when PRNT becomes invalid', async () =>
 
   fillField('PRNT', '850');
 
-  expect(getResult().getByText('Needs PRNT')).toBeOnTheScreen();
+  expect(getResult().getByText('Correct PRNT')).toBeOnTheScreen();
   expect(await screen.findByText('Enter a value between 1 and 150.')).toBeOnTheScreen();
 });
 

@@ -48,11 +48,19 @@ test('converts all the sizes when the unit is switched', async () => {
   expect(screen.getByRole('img', { name: 'Diagram: 40 × 40 × 40 cm pit' })).toBeOnTheScreen();
 });
 
+test('asks for a correction when a size is out of range', async () => {
+  await openQuantity('pit');
+
+  fillPitSizes('400');
+
+  expect(screen.getByText('Correct the sizes')).toBeOnTheScreen();
+});
+
 test('offers to read oversized sizes as cm', async () => {
   await openQuantity('pit');
   fillPitSizes('40');
 
-  await pressButton('These sizes are in cm');
+  await pressButton('Use centimetres');
 
   expect(screen.getByTestId('quantity-dose')).toHaveTextContent('Dose64 g per pit');
 });
@@ -62,7 +70,7 @@ test('names the sizes that it converted beside one that it read as cm', async ()
   fillPitSizes('40');
   fillField('Depth', '8');
 
-  await pressButton('These sizes are in cm');
+  await pressButton('Use centimetres');
 
   expect(screen.getByText(/Converted: depth from 8 to 80 cm/)).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import Sigma from 'lucide-react-native/icons/sigma';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 
 import type { CalcStep } from '../../services/calculation/calcStep';
 import { formatSteps } from '../../services/text/formatSteps';
@@ -8,18 +8,30 @@ import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { StepRow } from './StepRow';
 
-/** A card that expands to show a worked calculation. Collapsed, it costs a keystroke nothing. */
+interface StepsToggleProps {
+  isExpanded: boolean;
+  onChange(isExpanded: boolean): void;
+}
+
+const StepsToggle = memo(function StepsToggle({ isExpanded, onChange }: StepsToggleProps) {
+  const { t } = useLocale();
+  return (
+    <ListRow
+      icon={Sigma}
+      title={t(isExpanded ? 'calculation.hideSteps' : 'calculation.showSteps')}
+      isExpanded={isExpanded}
+      onPress={() => onChange(!isExpanded)}
+    />
+  );
+});
+
+/** A card that expands to show a worked calculation. It formats `steps` only while expanded. */
 export function StepList({ steps }: { steps: readonly CalcStep[] }) {
   const locale = useLocale();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card isFlush>
-      <ListRow
-        icon={Sigma}
-        title={locale.t(isExpanded ? 'calculation.hideSteps' : 'calculation.showSteps')}
-        isExpanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
+      <StepsToggle isExpanded={isExpanded} onChange={setIsExpanded} />
       {isExpanded &&
         formatSteps(steps, locale).map((step) => <StepRow key={step.formula} {...step} />)}
     </Card>

@@ -6,8 +6,14 @@ import { useLocale } from '../../utils/i18n/useLocale';
 import { Notice } from '../Notice';
 import { SPACING } from '../theme/metrics';
 
-export function WarningList({ calculation }: { calculation: Calculation }) {
-  const messages = formatWarnings(calculation, useLocale());
+interface WarningListProps {
+  calculation: Calculation;
+  /** The calculation is unsaved, so a warning also says what to change. */
+  isEditable?: boolean;
+}
+
+export function WarningList({ calculation, isEditable }: WarningListProps) {
+  const messages = formatWarnings(calculation, useLocale(), { isEditable });
   if (messages.length === 0) return null;
   return (
     <View style={styles.list}>

@@ -11,12 +11,20 @@ import { useBoxStyles } from './useBoxStyles';
 
 interface SelectFieldProps extends FieldProps {
   value: string;
+  /** `value` is a prompt, because nothing is chosen yet. */
+  isPlaceholder?: boolean;
   onPress(): void;
   icon?: LucideIcon;
 }
 
 /** A field whose value is chosen on a sheet, in a picker or on another screen. */
-export function SelectField({ value, onPress, icon = ChevronDown, ...field }: SelectFieldProps) {
+export function SelectField({
+  value,
+  isPlaceholder = false,
+  onPress,
+  icon = ChevronDown,
+  ...field
+}: SelectFieldProps) {
   const boxStyles = useBoxStyles();
   return (
     <Field {...field}>
@@ -26,7 +34,11 @@ export function SelectField({ value, onPress, icon = ChevronDown, ...field }: Se
         onPress={() => onPress()}
         style={[boxStyles.box, field.error !== undefined && boxStyles.invalid, styles.button]}
       >
-        <Text variant="bodyStrong" style={styles.value}>
+        <Text
+          variant={isPlaceholder ? 'body' : 'bodyStrong'}
+          color={isPlaceholder ? 'textSecondary' : 'textPrimary'}
+          style={styles.value}
+        >
           {value}
         </Text>
         <Icon icon={icon} size={18} color="textSecondary" />
@@ -38,9 +50,10 @@ export function SelectField({ value, onPress, icon = ChevronDown, ...field }: Se
 const styles = StyleSheet.create({
   button: {
     minHeight: 50,
+    justifyContent: 'space-between',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
   },
-  value: { flex: 1 },
+  value: { flexShrink: 1 },
 });

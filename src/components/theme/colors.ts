@@ -6,6 +6,7 @@ const SHARED_COLORS = {
   textSecondaryOnInverse: '#D5C6B8',
   trackOnInverse: '#57412F',
   positiveOnInverse: '#7FD0A0',
+  warningOnInverse: '#FF8F6B',
   accent: '#F2B441',
   topsoil: TOPSOIL_COLOR,
   soilLayers: SOIL_LAYER_COLORS,

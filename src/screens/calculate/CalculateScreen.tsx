@@ -4,12 +4,13 @@ import { usePreferences, useSamples } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { GypsumCalculator } from '../gypsum/GypsumCalculator';
 import { LimingCalculator } from '../liming/LimingCalculator';
+import type { ScreenProps } from '../navigation/routes';
 import type { CalculatorLayout } from '../shared/calculation/layout';
 import { KindSelector } from './KindSelector';
 import { NoSampleCalculator } from './NoSampleCalculator';
 import { SampleSelector } from './SampleSelector';
 
-export function CalculateScreen() {
+export function CalculateScreen({ route }: ScreenProps<'Calculate'>) {
   const { t } = useLocale();
   const kind = usePreferences(({ calculationKind }) => calculationKind);
   const lastSampleId = usePreferences((preferences) => preferences.lastSampleId);
@@ -29,7 +30,8 @@ export function CalculateScreen() {
     ),
   };
 
-  if (!sample) return <NoSampleCalculator kind={kind} {...layout} />;
+  const resetKey = route.params?.resetKey;
+  if (!sample) return <NoSampleCalculator key={resetKey} kind={kind} {...layout} />;
   const Calculator = kind === 'liming' ? LimingCalculator : GypsumCalculator;
-  return <Calculator sample={sample} {...layout} />;
+  return <Calculator key={resetKey} sample={sample} {...layout} />;
 }

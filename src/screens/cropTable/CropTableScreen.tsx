@@ -20,7 +20,10 @@ export function CropTableScreen({ navigation }: ScreenProps<'CropTable'>) {
     setOpenCrop(undefined);
     setCrop(crop.id);
     rememberPreferences({ calculationKind: 'liming' });
-    navigation.navigate('Tabs', { screen: 'calculate' });
+    navigation.navigate('Tabs', {
+      screen: 'calculate',
+      params: { screen: 'Calculate', params: { resetKey: Date.now() } },
+    });
   }
 
   return (

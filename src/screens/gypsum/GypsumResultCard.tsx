@@ -1,12 +1,6 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleDashed from 'lucide-react-native/icons/circle-dashed';
-import Stone from 'lucide-react-native/icons/stone';
-
-import { Chip } from '../../components/Chip';
 import { ResultCard } from '../../components/ResultCard';
 import { Text } from '../../components/Text';
 import type { GypsumMethodId } from '../../services/gypsum/gypsumRequest';
-import type { GypsumIndication } from '../../services/gypsum/gypsumResult';
 import type { GypsumCalculation } from '../../services/records/recommendation';
 import type { Sample } from '../../services/records/sample';
 import { formatLayer } from '../../services/text/formatAmounts';
@@ -19,18 +13,6 @@ interface GypsumResultCardProps {
   sample: Sample;
   methodId: GypsumMethodId;
   outcome: MethodOutcome<GypsumCalculation>;
-}
-
-function IndicationChip({ indication }: { indication: GypsumIndication }) {
-  const { t } = useLocale();
-  switch (indication) {
-    case 'indicated':
-      return <Chip rating="poor" icon={Stone} label={t('gypsum.indicated')} />;
-    case 'notIndicated':
-      return <Chip rating="good" icon={Check} label={t('calculation.gypsumNotRequired')} />;
-    case 'notAssessed':
-      return <Chip icon={CircleDashed} label={t('gypsum.notAssessed')} />;
-  }
 }
 
 export function GypsumResultCard({ sample, methodId, outcome }: GypsumResultCardProps) {
@@ -50,7 +32,6 @@ export function GypsumResultCard({ sample, methodId, outcome }: GypsumResultCard
             {t('gypsum.subsoilLayer')}
           </Text>
         )}
-        {indication && <IndicationChip indication={indication} />}
       </NeedHeadline>
     </ResultCard>
   );

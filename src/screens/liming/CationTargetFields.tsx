@@ -17,6 +17,7 @@ export function CationTargetFields({ fields }: { fields: readonly TargetField[] 
         <LimingInput
           field="maxAlSaturation"
           label={t('liming.field.maxAlSaturation')}
+          unit="%"
           minWidth={MIN_FIELD_WIDTH}
         />
       )}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { StepList } from '../../components/calculation/StepList';
@@ -10,19 +9,48 @@ import { LIMING_METHOD_DEFS } from '../../services/liming/methodDefs';
 import type { Sample } from '../../services/records/sample';
 import { formatLayer } from '../../services/text/formatAmounts';
 import { useLocale } from '../../utils/i18n/useLocale';
-import { CalculatorFooter } from '../shared/calculation/CalculatorFooter';
 import type { CalculatorLayout } from '../shared/calculation/layout';
 import { MethodInfoRow } from '../shared/calculation/MethodInfoRow';
 import { MethodList } from '../shared/calculation/MethodList';
 import { useLimingFormActions } from '../shared/useLimingFormActions';
-import { useSaveRecommendation } from '../shared/useSaveRecommendation';
 import { FieldFocusContext } from './fieldFocusContext';
+import { LimingFooter } from './LimingFooter';
 import { LimingResultCard } from './LimingResultCard';
+import { LimingStateProvider, useLimingState } from './LimingStateProvider';
 import { LimingSummary } from './LimingSummary';
 import { MethodOptions } from './MethodOptions';
 import { TargetFields } from './TargetFields';
-import { useLimingForm } from './useLimingForm';
-import { useLimingOutcomes } from './useLimingOutcomes';
+
+function LimingContent({ sample }: { sample: Sample }) {
+  const locale = useLocale();
+  const { setMethod } = useLimingFormActions();
+  const { form, outcomes, outcome } = useLimingState();
+  const { methodId } = form;
+  const { calculation } = outcome;
+
+  const getLayerNote = (id: LimingMethodId) =>
+    LIMING_METHOD_DEFS[id].hasApplicationDepth ? formatLayer(form.layerDepthCm, locale) : undefined;
+
+  return (
+    <>
+      <LimingResultCard sample={sample} form={form} outcome={outcome} />
+      <TargetFields form={form} />
+      <MethodList
+        sample={sample}
+        methodIds={LIMING_METHOD_IDS}
+        outcomes={outcomes}
+        selectedId={methodId}
+        options={
+          methodId !== 'baseSaturation' && <MethodOptions form={form} need={calculation?.need} />
+        }
+        getNote={getLayerNote}
+        onSelect={setMethod}
+      />
+      {calculation && <StepList steps={calculation.need.calcSteps} />}
+      <MethodInfoRow methodId={methodId} />
+    </>
+  );
+}
 
 /** The content of the Liming screen, which the Calculate tab shows too. */
 export function LimingCalculator({
@@ -31,60 +59,21 @@ export function LimingCalculator({
   hero,
   selectors,
 }: CalculatorLayout & { sample: Sample }) {
-  const locale = useLocale();
-  const navigation = useNavigation();
-  const form = useLimingForm();
-  const { setMethod } = useLimingFormActions();
   const { fieldProps } = useFieldFocus(LIMING_FIELDS);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  const save = useSaveRecommendation();
-  const outcomes = useLimingOutcomes(form, sample);
-  const { methodId } = form;
-  const outcome = outcomes[methodId];
-  const { calculation, blocker } = outcome;
-  const skipsQuantity = calculation?.need.needTha === 0;
-
-  function submitCalculation(): void {
-    if (!calculation) return;
-    if (skipsQuantity) void save.runAction(calculation);
-    else navigation.navigate('Quantity', { calculation });
-  }
-
-  const getLayerNote = (id: LimingMethodId) =>
-    LIMING_METHOD_DEFS[id].hasApplicationDepth ? formatLayer(form.layerDepthCm, locale) : undefined;
-
   return (
     <FieldFocusContext value={fieldProps}>
-      <Screen
-        header={header}
-        hero={hero}
-        summary={isKeyboardVisible && <LimingSummary methodId={methodId} outcome={outcome} />}
-        footer={
-          <CalculatorFooter
-            action={skipsQuantity ? 'save' : 'calculateQuantity'}
-            blocker={blocker}
-            saveState={save}
-            onPress={submitCalculation}
-          />
-        }
-      >
-        {selectors}
-        <LimingResultCard sample={sample} form={form} outcome={outcome} />
-        <TargetFields form={form} />
-        <MethodList
-          sample={sample}
-          methodIds={LIMING_METHOD_IDS}
-          outcomes={outcomes}
-          selectedId={methodId}
-          options={
-            methodId !== 'baseSaturation' && <MethodOptions form={form} need={calculation?.need} />
-          }
-          getNote={getLayerNote}
-          onSelect={setMethod}
-        />
-        {calculation && <StepList steps={calculation.need.calcSteps} />}
-        <MethodInfoRow methodId={methodId} />
-      </Screen>
+      <LimingStateProvider sample={sample}>
+        <Screen
+          header={header}
+          hero={hero}
+          summary={isKeyboardVisible && <LimingSummary />}
+          footer={<LimingFooter />}
+        >
+          {selectors}
+          <LimingContent sample={sample} />
+        </Screen>
+      </LimingStateProvider>
     </FieldFocusContext>
   );
 }

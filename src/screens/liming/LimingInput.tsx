@@ -18,13 +18,13 @@ interface LimingInputProps {
   accessibilityLabel?: string;
   unit?: string;
   /** Below this width the field moves to the next line of its `InputRow`. */
-  minWidth?: number;
+  minWidth: number;
 }
 
 /** One number of the liming form. It subscribes to its own text, so other keystrokes skip it. */
 export const LimingInput = memo(function LimingInput({
   field,
-  minWidth = 130,
+  minWidth,
   ...textFieldProps
 }: LimingInputProps) {
   const locale = useLocale();

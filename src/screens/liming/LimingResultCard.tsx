@@ -1,6 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-
-import { Chip } from '../../components/Chip';
 import { ResultCard } from '../../components/ResultCard';
 import { Text } from '../../components/Text';
 import { findCrop } from '../../services/crops/crops';
@@ -38,16 +35,12 @@ export function LimingResultCard({ sample, form, outcome }: LimingResultCardProp
             {t('liming.layer', { layer: formatLayer(need.layerDepthCm, locale) })}
           </Text>
         )}
-        {need?.needTha === 0 && (
-          <Chip rating="good" icon={Check} label={t('calculation.limingNotRequired')} />
-        )}
       </NeedHeadline>
       {currentV !== undefined && (
         <SaturationGauge
           currentV={currentV}
-          projectedV={need?.projectedV}
+          projectedV={need?.needTha === 0 ? undefined : need?.projectedV}
           maxV={need?.maxV ?? crop?.maxV}
-          hasCrop={crop !== undefined}
         />
       )}
     </ResultCard>

@@ -3,23 +3,17 @@ import { StyleSheet, View } from 'react-native';
 import { ResultValue } from '../../components/ResultValue';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
-import type { LimingMethodId } from '../../services/liming/limingRequest';
-import type { LimingCalculation } from '../../services/records/recommendation';
 import { formatLayer, formatNeed } from '../../services/text/formatAmounts';
 import { formatMethodName } from '../../services/text/formatMethod';
 import { useLocale } from '../../utils/i18n/useLocale';
-import type { MethodOutcome } from '../shared/calculation/methodOutcome';
-
-interface LimingSummaryProps {
-  methodId: LimingMethodId;
-  outcome: MethodOutcome<LimingCalculation>;
-}
+import { useLimingState } from './LimingStateProvider';
 
 /** Repeats the result above the keyboard, which can push the result card out of view. */
-export function LimingSummary({ methodId, outcome: { calculation } }: LimingSummaryProps) {
+export function LimingSummary() {
   const locale = useLocale();
-  const name = formatMethodName(methodId, locale);
-  const need = calculation?.need;
+  const { form, outcome } = useLimingState();
+  const name = formatMethodName(form.methodId, locale);
+  const need = outcome.calculation?.need;
   return (
     <View testID="liming-summary" style={styles.row}>
       <Text variant="caption" color="textSecondaryOnInverse" style={styles.name}>

@@ -1,35 +1,51 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
 import type { ColorName } from '../../components/theme/colors';
 import { createStyles } from '../../components/theme/createStyles';
 import { RADII, SPACING } from '../../components/theme/metrics';
+import { exceedsLimit } from '../../services/calculation/thresholds';
 import { useLocale } from '../../utils/i18n/useLocale';
 
 interface SaturationGaugeProps {
   currentV: number;
   projectedV: number | undefined;
   maxV: number | undefined;
-  hasCrop: boolean;
 }
 
-function Reading({ label, value, color }: { label: string; value: string; color: ColorName }) {
+interface ReadingProps {
+  label: string;
+  value: string;
+  color: ColorName;
+}
+
+const Reading = memo(function Reading({ label, value, color }: ReadingProps) {
   return (
     <Text variant="caption" color="textSecondaryOnInverse">
       {`${label} `}
       <Text variant="captionStrong" color={color}>{`${value}%`}</Text>
     </Text>
   );
-}
+});
 
 /** Base saturation now, after liming and at its maximum, on a track from 0 to 100 %. */
-export function SaturationGauge({ currentV, projectedV, maxV, hasCrop }: SaturationGaugeProps) {
+export function SaturationGauge({ currentV, projectedV, maxV }: SaturationGaugeProps) {
   const { t, formatFixed, formatNumber } = useLocale();
   const styles = useStyles();
+  const exceedsMaxV =
+    projectedV !== undefined && maxV !== undefined && exceedsLimit(projectedV, maxV);
   return (
     <>
       <View aria-hidden style={styles.track}>
-        <View style={[styles.bar, styles.projected, { width: `${projectedV ?? 0}%` }]} />
+        {exceedsMaxV && <View style={[styles.bar, styles.excess, { width: `${projectedV}%` }]} />}
+        <View
+          style={[
+            styles.bar,
+            styles.projected,
+            { width: `${exceedsMaxV ? maxV : (projectedV ?? 0)}%` },
+          ]}
+        />
         <View style={[styles.bar, styles.current, { width: `${currentV}%` }]} />
         {maxV !== undefined && <View style={[styles.marker, { left: `${maxV}%` }]} />}
       </View>
@@ -39,15 +55,11 @@ export function SaturationGauge({ currentV, projectedV, maxV, hasCrop }: Saturat
           <Reading
             label={t('liming.gauge.after')}
             value={formatFixed(projectedV, 1)}
-            color="positiveOnInverse"
+            color={exceedsMaxV ? 'warningOnInverse' : 'positiveOnInverse'}
           />
         )}
         {maxV !== undefined && (
-          <Reading
-            label={t(hasCrop ? 'liming.gauge.cropMax' : 'liming.gauge.generalMax')}
-            value={formatNumber(maxV)}
-            color="textOnInverse"
-          />
+          <Reading label={t('liming.gauge.max')} value={formatNumber(maxV)} color="textOnInverse" />
         )}
       </View>
     </>
@@ -64,6 +76,7 @@ const useStyles = createStyles((colors) => ({
   bar: { position: 'absolute', height: '100%', borderRadius: RADII.pill },
   current: { backgroundColor: colors.accent },
   projected: { backgroundColor: colors.positiveOnInverse },
+  excess: { backgroundColor: colors.warningOnInverse },
   marker: {
     position: 'absolute',
     top: -3,

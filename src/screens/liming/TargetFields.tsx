@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { LabelMeasurer } from '../../components/fields/LabelMeasurer';
 import { SelectField } from '../../components/fields/SelectField';
 import { LinkButton } from '../../components/LinkButton';
 import { Text } from '../../components/Text';
@@ -10,10 +11,11 @@ import { findCrop, getCropName, type Crop } from '../../services/crops/crops';
 import {
   findManualTargets,
   getFieldText,
+  hasTypedTarget,
   type LimingField,
   type LimingForm,
 } from '../../services/liming/limingForm';
-import { TARGET_FIELDS, type TargetField } from '../../services/liming/limingRequest';
+import type { TargetField } from '../../services/liming/limingRequest';
 import { formatInputName } from '../../services/text/formatMethod';
 import { formatList } from '../../utils/i18n/formatList';
 import type { Locale } from '../../utils/i18n/locale';
@@ -21,6 +23,8 @@ import { useLocale } from '../../utils/i18n/useLocale';
 import { useLimingFormActions } from '../shared/useLimingFormActions';
 import { InputRow } from './InputRow';
 import { LimingInput } from './LimingInput';
+
+const MIN_INPUT_WIDTH = 88;
 
 /** An edited target is remembered, so it must not pass for the crop table's on the next sample. */
 function EditedTargets({ crop, fields }: { crop: Crop; fields: TargetField[] }) {
@@ -48,16 +52,34 @@ function formatBalanceNote(form: LimingForm, { t, formatInput }: Locale): string
   });
 }
 
-const CropField = memo(function CropField({ value }: { value: string }) {
+/** One line where the crop's name and the labels leave room. Otherwise V2 and PRNT wrap together. */
+const TargetRow = memo(function TargetRow({ cropName }: { cropName: string | undefined }) {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const [labelWidth, setLabelWidth] = useState(0);
+  const minWidth = Math.max(MIN_INPUT_WIDTH, labelWidth);
   return (
-    <SelectField
-      label={t('liming.crop')}
-      value={value}
-      onPress={() => navigation.navigate('CropSelector')}
-      style={styles.crop}
-    />
+    <InputRow>
+      <LabelMeasurer text={t('liming.field.requiredV')} onMeasure={setLabelWidth} />
+      <SelectField
+        label={t('liming.crop')}
+        value={cropName ?? t('liming.cropPlaceholder')}
+        isPlaceholder={cropName === undefined}
+        onPress={() => navigation.navigate('CropSelector')}
+        style={styles.crop}
+      />
+      <View style={[styles.inputs, { flexBasis: 2 * minWidth + SPACING.sm }]}>
+        <InputRow>
+          <LimingInput
+            field="requiredV"
+            label={t('liming.field.requiredV')}
+            unit="%"
+            minWidth={minWidth}
+          />
+          <LimingInput field="prnt" label={t('liming.field.prnt')} unit="%" minWidth={minWidth} />
+        </InputRow>
+      </View>
+    </InputRow>
   );
 });
 
@@ -66,15 +88,10 @@ export function TargetFields({ form }: { form: LimingForm }) {
   const locale = useLocale();
   const { t, language } = locale;
   const crop = findCrop(form.cropId);
-  const hasTypedTarget = TARGET_FIELDS.some((field) => form.texts[field]);
-  const noCropLabel = t(hasTypedTarget ? 'crops.manualTarget.title' : 'crops.selectorTitle');
+  const manualName = hasTypedTarget(form) ? t('crops.manualTarget.title') : undefined;
   return (
     <View>
-      <InputRow>
-        <CropField value={crop ? getCropName(crop, language) : noCropLabel} />
-        <LimingInput field="requiredV" label={t('liming.field.requiredV')} unit="%" />
-        <LimingInput field="prnt" label={t('liming.field.prnt')} unit="%" />
-      </InputRow>
+      <TargetRow cropName={crop ? getCropName(crop, language) : manualName} />
       {form.methodId === 'caMgBalance' && (
         <Text variant="caption" color="textSecondary" style={styles.balanceNote}>
           {formatBalanceNote(form, locale)}
@@ -86,8 +103,8 @@ export function TargetFields({ form }: { form: LimingForm }) {
 }
 
 const styles = StyleSheet.create({
-  // One line on a tablet, and a line of its own on a phone.
-  crop: { flexGrow: 1, flexBasis: 280 },
+  crop: { flexGrow: 1, flexShrink: 1, minWidth: 140 },
+  inputs: { flexGrow: 1, flexShrink: 1 },
   edited: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginTop: SPACING.xs },
   balanceNote: { marginTop: SPACING.xs },
   editedText: { flex: 1 },

@@ -1,3 +1,4 @@
+import { hasTypedTarget, LIMING_FIELDS, type LimingForm } from '../../services/liming/limingForm';
 import type { LimingMethodId } from '../../services/liming/limingRequest';
 import type {
   LimingNeed,
@@ -41,23 +42,32 @@ function describeMissingAttributes(
 }
 
 function describeMissingParameters(
-  methodId: LimingMethodId,
+  form: LimingForm,
   fields: MissingField[],
   locale: Locale,
 ): Blocker {
   const { t } = locale;
   const inputs = formatInputs(fields, locale);
-  const title = t('liming.needsInputs', { inputs });
-  if (methodId === 'caMgBalance') {
+  // A parameter that has text and is still missing failed validation.
+  const hasInvalidText = LIMING_FIELDS.some(
+    (field) => form.texts[field] && fields.some((missingField) => missingField === field),
+  );
+  const title = t(hasInvalidText ? 'liming.correctInputs' : 'liming.enterInputs', { inputs });
+  if (form.methodId === 'caMgBalance') {
     return { title, message: t('liming.completeBalance'), setupLabel: t('liming.setUp') };
   }
-  return fields.includes('prnt')
-    ? { title, message: t('liming.completeFields', { inputs }), setupLabel: t('liming.noPrnt') }
-    : { title, message: t('liming.completeTargets', { inputs }), setupLabel: t('liming.noTarget') };
+  if (hasInvalidText || fields.includes('prnt')) {
+    return { title, message: t('liming.completeFields', { inputs }) };
+  }
+  const hasTarget = form.cropId !== undefined || hasTypedTarget(form);
+  return {
+    title: hasTarget ? title : t('crops.selectorTitle'),
+    message: t('liming.completeTargets', { inputs }),
+  };
 }
 
 export function describeLimingBlocker(
-  methodId: LimingMethodId,
+  form: LimingForm,
   result: Exclude<LimingResult, LimingNeed>,
   locale: Locale,
 ): Blocker {
@@ -69,6 +79,6 @@ export function describeLimingBlocker(
   }
   const attributes = result.missingFields.filter(isSoilAttribute);
   return attributes.length > 0
-    ? describeMissingAttributes(methodId, attributes, locale)
-    : describeMissingParameters(methodId, result.missingFields, locale);
+    ? describeMissingAttributes(form.methodId, attributes, locale)
+    : { ...describeMissingParameters(form, result.missingFields, locale), isFormIncomplete: true };
 }

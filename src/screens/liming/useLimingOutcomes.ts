@@ -17,11 +17,12 @@ export function useLimingOutcomes(form: LimingForm, sample: Sample) {
   return useMemo(
     () =>
       createRecord(LIMING_METHOD_IDS, (methodId): MethodOutcome<LimingCalculation> => {
-        const inputs = buildLimingInputs({ ...form, methodId }, sample);
+        const methodForm = { ...form, methodId };
+        const inputs = buildLimingInputs(methodForm, sample);
         const result = calculateLimingNeed(inputs.request);
         return result.status === 'calculated'
           ? { calculation: { kind: 'liming', inputs, need: result } }
-          : { blocker: describeLimingBlocker(methodId, result, locale) };
+          : { blocker: describeLimingBlocker(methodForm, result, locale) };
       }),
     [form, sample, locale],
   );

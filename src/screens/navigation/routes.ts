@@ -11,7 +11,10 @@ export type SamplesStackParams = {
   History: { sampleId: string };
 };
 
-export type CalculateStackParams = { Calculate: undefined };
+export type CalculateStackParams = {
+  /** A new `resetKey` remounts the calculator, which returns it to the top. */
+  Calculate: { resetKey: number } | undefined;
+};
 
 export type TablesStackParams = { CropTable: undefined };
 

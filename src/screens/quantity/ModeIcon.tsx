@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -19,7 +18,7 @@ interface ModeIconProps {
   color: ColorName;
 }
 
-export const ModeIcon = memo(function ModeIcon({ mode, color }: ModeIconProps) {
+export function ModeIcon({ mode, color }: ModeIconProps) {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -35,4 +34,4 @@ export const ModeIcon = memo(function ModeIcon({ mode, color }: ModeIconProps) {
       </Svg>
     </View>
   );
-});
+}

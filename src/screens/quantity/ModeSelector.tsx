@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../../components/Text';
@@ -13,7 +14,10 @@ interface ModeSelectorProps {
   onChange(mode: QuantityMode): void;
 }
 
-export function ModeSelector({ mode: selectedMode, onChange }: ModeSelectorProps) {
+export const ModeSelector = memo(function ModeSelector({
+  mode: selectedMode,
+  onChange,
+}: ModeSelectorProps) {
   const { t } = useLocale();
   const styles = useStyles();
   return (
@@ -41,7 +45,7 @@ export function ModeSelector({ mode: selectedMode, onChange }: ModeSelectorProps
       })}
     </View>
   );
-}
+});
 
 const useStyles = createStyles((colors) => ({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 
 import { Button } from '../../components/Button';
 import { StepList } from '../../components/calculation/StepList';
@@ -25,6 +26,7 @@ import { GeometryFields } from './GeometryFields';
 import { LimestoneShares } from './LimestoneShares';
 import { ModeSelector } from './ModeSelector';
 import { QuantitySummary } from './QuantitySummary';
+import { SizePrompt } from './SizePrompt';
 import { useQuantityForm } from './useQuantityForm';
 
 function formatSubtitle({ need, inputs }: LimingCalculation, locale: Locale): string {
@@ -38,11 +40,24 @@ function formatSubtitle({ need, inputs }: LimingCalculation, locale: Locale): st
   ].join(' · ');
 }
 
+const QuantityHeader = memo(function QuantityHeader({
+  calculation,
+}: {
+  calculation: LimingCalculation;
+}) {
+  const locale = useLocale();
+  return (
+    <ScreenHeader
+      title={locale.t('quantity.title')}
+      subtitle={formatSubtitle(calculation, locale)}
+    />
+  );
+});
+
 export function QuantityScreen({ route }: ScreenProps<'Quantity'>) {
   const { calculation } = route.params;
   const { need, inputs } = calculation;
-  const locale = useLocale();
-  const { t } = locale;
+  const { t } = useLocale();
   const formState = useQuantityForm(need.layerDepthCm);
   const { discardDialog, allowLeaving } = useDiscardGuard(formState.hasChanges);
   const saving = useSaveRecommendation(allowLeaving);
@@ -59,10 +74,10 @@ export function QuantityScreen({ route }: ScreenProps<'Quantity'>) {
 
   return (
     <Screen
-      header={
-        <ScreenHeader title={t('quantity.title')} subtitle={formatSubtitle(calculation, locale)} />
+      header={<QuantityHeader calculation={calculation} />}
+      summary={
+        quantity ? <QuantitySummary quantity={quantity} /> : <SizePrompt state={formState} />
       }
-      summary={<QuantitySummary mode={mode} quantity={quantity} />}
       footer={
         <>
           {saving.hasFailed && <SaveErrorNotice />}
@@ -84,7 +99,7 @@ export function QuantityScreen({ route }: ScreenProps<'Quantity'>) {
         />
       </Card>
       {quantity && <LimestoneShares quantity={quantity} limestones={inputs.request.limestones} />}
-      <WarningList calculation={fullCalculation} />
+      <WarningList isEditable calculation={fullCalculation} />
       <StepList steps={getAllSteps(fullCalculation)} />
       {discardDialog}
     </Screen>

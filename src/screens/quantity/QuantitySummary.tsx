@@ -4,33 +4,15 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { ResultValue } from '../../components/ResultValue';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
-import type { QuantityMode } from '../../services/quantity/geometry';
 import type { QuantityResult } from '../../services/quantity/quantityResult';
 import { formatDose, formatTotal } from '../../services/text/formatAmounts';
 import { useLocale } from '../../utils/i18n/useLocale';
 
-interface QuantitySummaryProps {
-  mode: QuantityMode;
-  quantity: QuantityResult | undefined;
-}
-
 /** The dose and the total. The dose shrinks above the keyboard, to leave room for the fields. */
-export function QuantitySummary({ mode, quantity }: QuantitySummaryProps) {
+export function QuantitySummary({ quantity }: { quantity: QuantityResult }) {
   const locale = useLocale();
   const { t } = locale;
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
-  if (!quantity) {
-    return (
-      <View style={styles.prompt}>
-        <Text variant="caption" color="textSecondaryOnInverse">
-          {t('quantity.dose')}
-        </Text>
-        <Text variant="bodyStrong" color="textOnInverse">
-          {t(`quantity.sizePrompt.${mode}`)}
-        </Text>
-      </View>
-    );
-  }
   return (
     <View style={styles.row}>
       <View testID="quantity-dose" style={styles.dose}>
@@ -43,7 +25,10 @@ export function QuantitySummary({ mode, quantity }: QuantitySummaryProps) {
         />
       </View>
       {quantity.totalProductKg !== undefined && (
-        <View testID="quantity-total" style={styles.total}>
+        <View
+          testID="quantity-total"
+          style={[styles.total, !isKeyboardVisible && styles.onDoseBaseline]}
+        >
           <Text variant="caption" color="textSecondaryOnInverse">
             {t('quantity.total')}
           </Text>
@@ -59,8 +44,14 @@ export function QuantitySummary({ mode, quantity }: QuantitySummaryProps) {
 }
 
 const styles = StyleSheet.create({
-  prompt: { paddingVertical: SPACING.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    columnGap: SPACING.md,
+    paddingTop: SPACING.xs,
+  },
   dose: { flexShrink: 1 },
   total: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-end' },
+  onDoseBaseline: { paddingBottom: 5 },
 });

@@ -1,12 +1,7 @@
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { FIELD_DEFS, type QuantityField } from '../../services/quantity/quantityFields';
 import {
-  FIELD_DEFS,
-  MODE_FIELDS,
-  type QuantityField,
-} from '../../services/quantity/quantityFields';
-import {
-  fitsOnlyInUnit,
   isCrownLikelyInSquareMetres,
   listConvertedFields,
   relabelUnit,
@@ -38,13 +33,6 @@ export function UnitSuggestions({ state }: { state: QuantityFormState }) {
   );
   return (
     <>
-      {MODE_FIELDS[form.mode].some((field) => fitsOnlyInUnit(form, field, 'cm')) && (
-        <Button
-          variant="secondary"
-          label={t('quantity.readAsCm')}
-          onPress={() => state.selectUnit('length', 'cm')}
-        />
-      )}
       {conversions.length > 0 && (
         <>
           <Notice

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { useFieldFocus } from '../../components/fields/useFieldFocus';
 import type { QuantityMode } from '../../services/quantity/geometry';
@@ -37,25 +37,35 @@ export function useQuantityForm(layerDepthCm: number) {
   const formKey = mode === 'furrowTri' ? 'furrowRect' : mode;
   const form = { ...forms[formKey], mode };
 
-  function updateForm(update: (currentForm: QuantityForm) => QuantityForm): void {
-    setForms((current) => ({ ...current, [formKey]: update(current[formKey]) }));
-  }
+  // These callbacks keep their identity, so that a keystroke skips the memoised controls.
+  const updateForm = useCallback(
+    (update: (currentForm: QuantityForm) => QuantityForm) =>
+      setForms((current) => ({ ...current, [formKey]: update(current[formKey]) })),
+    [formKey],
+  );
 
-  function selectMode(quantityMode: QuantityMode): void {
-    rememberPreferences({ quantityMode });
-    setShowsRequiredErrors(false);
-  }
+  const selectMode = useCallback(
+    (quantityMode: QuantityMode) => {
+      rememberPreferences({ quantityMode });
+      setShowsRequiredErrors(false);
+    },
+    [rememberPreferences],
+  );
 
-  function changeText(field: QuantityField, text: string): void {
-    updateForm((current) => setFieldText(current, field, text));
-  }
+  const changeText = useCallback(
+    (field: QuantityField, text: string) =>
+      updateForm((current) => setFieldText(current, field, text)),
+    [updateForm],
+  );
 
   /** Applies to every mode, so that a change of mode never changes the unit. */
-  function selectUnit(dimension: Dimension, unit: SizeUnit): void {
-    setForms((current) =>
-      createRecord(FORM_MODES, (key) => switchUnit(current[key], dimension, unit, formatInput)),
-    );
-  }
+  const selectUnit = useCallback(
+    (dimension: Dimension, unit: SizeUnit) =>
+      setForms((current) =>
+        createRecord(FORM_MODES, (key) => switchUnit(current[key], dimension, unit, formatInput)),
+      ),
+    [formatInput],
+  );
 
   /** Returns whether the form can be saved. If not, it points out the first field to correct. */
   function validateForm(): boolean {

@@ -10,6 +10,7 @@ import type { Recommendation } from '../../services/records/recommendation';
 import { formatOutcome, type Figure } from '../../services/text/formatOutcome';
 import { joinValueAndUnit } from '../../services/text/formatSoilValue';
 import { useLocale } from '../../utils/i18n/useLocale';
+import { VerdictChip } from './calculation/VerdictChip';
 
 function ShareList({ shares }: Pick<Figure, 'shares'>) {
   return shares.map(({ name, value }) => (
@@ -40,6 +41,7 @@ export const OutcomeCard = memo(function OutcomeCard({
 }: {
   recommendation: Recommendation;
 }) {
+  const styles = useStyles();
   const { need, quantities, verdict, explanation } = formatOutcome(recommendation, useLocale());
   return (
     <ResultCard hasBands>
@@ -51,9 +53,9 @@ export const OutcomeCard = memo(function OutcomeCard({
         <ShareList shares={need.shares} />
       </View>
       {verdict !== undefined && (
-        <Text variant="subheading" color="accent">
-          {verdict}
-        </Text>
+        <View style={styles.verdict}>
+          <VerdictChip calculation={recommendation} />
+        </View>
       )}
       {explanation !== undefined && (
         <Text variant="caption" color="textSecondaryOnInverse">
@@ -78,5 +80,6 @@ const useStyles = createStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.trackOnInverse,
   },
+  verdict: { alignItems: 'flex-start' },
   labels: { flexGrow: 1, flexBasis: '50%' },
 }));

@@ -54,7 +54,6 @@ const stepNoteSchema = z.object({
     'bufferFromClayClass',
     'bufferFromClay',
     'bufferFromRemainingP',
-    'targetFrom1999Table',
     'baseSaturationIsSmaller',
     'aluminiumIsSmaller',
     'needsAreEqual',

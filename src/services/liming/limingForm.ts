@@ -111,3 +111,7 @@ export function findManualTargets(form: LimingForm): TargetField[] {
     (field) => !crop || getValidValue(validations[field]) !== crop[field],
   );
 }
+
+export function hasTypedTarget({ texts }: LimingForm): boolean {
+  return TARGET_FIELDS.some((field) => texts[field]);
+}

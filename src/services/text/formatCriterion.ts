@@ -2,13 +2,14 @@ import type { Locale } from '../../utils/i18n/locale';
 import { roundToDecimals } from '../../utils/roundNumber';
 import { meetsCriterion } from '../gypsum/assessCriterion';
 import type { AssessedCriterion } from '../gypsum/criterion';
+import { joinValueAndUnit } from './formatSoilValue';
 
 export interface FormattedCriterion {
   /** `Ca ≤ 0.4 cmolc/dm³` */
   condition: string;
   /** `0.40 cmolc/dm³`. Absent when the subsoil analysis does not give the value. */
   measuredValue?: string;
-  /** `Met`, `Not met` or `Not measured` */
+  /** `Indicates gypsum`, `Does not indicate` or `Not measured` */
   verdict: string;
   isMet: boolean;
 }
@@ -22,7 +23,8 @@ export function formatCriterion(criterion: AssessedCriterion, locale: Locale): F
   const isCation = measure === 'Ca' || measure === 'Al';
   const unit = t(`calculation.unit.${isCation ? 'cmolc/dm3' : '%'}`);
   const symbol = t(`calculation.criterion.${measure}`);
-  const condition = `${symbol} ${COMPARISON_SIGNS[comparison]} ${formatNumber(limit)} ${unit}`;
+  const limitText = joinValueAndUnit({ text: formatNumber(limit), unit });
+  const condition = `${symbol} ${COMPARISON_SIGNS[comparison]} ${limitText}`;
   if (!measurement) {
     return { condition, verdict: t('calculation.criterion.notMeasured'), isMet: false };
   }
@@ -38,7 +40,7 @@ export function formatCriterion(criterion: AssessedCriterion, locale: Locale): F
   }
   return {
     condition,
-    measuredValue: `${formatFixed(value, decimalCount)} ${unit}`,
+    measuredValue: joinValueAndUnit({ text: formatFixed(value, decimalCount), unit }),
     verdict: t(`calculation.criterion.${isMet ? 'met' : 'notMet'}`),
     isMet,
   };

@@ -23,6 +23,8 @@ const TRANSLATED_SYMBOLS = [
 ] as const;
 
 const OPERATOR_SIGNS: Record<string, string> = { '*': '×', '-': '−' };
+/** Other exponents keep their caret, because fonts have no superscript decimal separator. */
+const SQUARE_OR_CUBE_PATTERN = /\^[23](?![.,]?\d)/g;
 
 function formatToken(token: string, { t, formatInput }: Locale): string {
   // Without grouping, a point or comma inside a number is always its decimal separator.
@@ -39,9 +41,10 @@ export function formatFormula({ symbol, expression }: Formula, locale: Locale): 
 
 /** Prints `expression` with the value of each of `operands` in place of its symbol. */
 export function formatExpression(expression: string, operands: Operands, locale: Locale): string {
-  return expression.replace(TOKEN_PATTERN, (token) => {
+  const text = expression.replace(TOKEN_PATTERN, (token) => {
     const value = operands[token];
     if (value === undefined) return formatToken(token, locale);
     return value < 0 ? `(−${locale.formatInput(-value)})` : locale.formatInput(value);
   });
+  return text.replace(SQUARE_OR_CUBE_PATTERN, (power) => (power === '^2' ? '²' : '³'));
 }

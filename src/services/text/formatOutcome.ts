@@ -44,7 +44,10 @@ function formatFigure(
   return { label, value: formatAmount(amount), shares };
 }
 
-function formatLimingNeed({ need, inputs }: LimingRecommendation, locale: Locale): Figure {
+function formatLimingNeed(
+  { need, inputs, quantity }: LimingRecommendation,
+  locale: Locale,
+): Figure {
   const { t, formatNumber } = locale;
   const { needTha, layerDepthCm, limestoneDosesTha } = need;
   const { prnt } = inputs.request;
@@ -53,7 +56,8 @@ function formatLimingNeed({ need, inputs }: LimingRecommendation, locale: Locale
     prnt === undefined || limestoneDosesTha || needTha === 0
       ? t('report.outcome.need', { layer })
       : t('report.outcome.needAtPrnt', { layer, prnt: formatNumber(prnt) });
-  const shareAmounts = needTha === 0 ? [] : limestoneDosesTha;
+  // With a quantity, the dose and the total list the shares.
+  const shareAmounts = needTha === 0 || quantity ? [] : limestoneDosesTha;
   return formatFigure(label, needTha, shareAmounts, (tha) => formatNeed(tha, locale), locale);
 }
 

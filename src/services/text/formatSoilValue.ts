@@ -55,5 +55,5 @@ export function formatSoilIndex(
 }
 
 export function joinValueAndUnit({ text, unit }: FormattedValue): string {
-  return `${text} ${unit}`.trim();
+  return unit === '%' ? `${text}%` : `${text} ${unit}`.trim();
 }

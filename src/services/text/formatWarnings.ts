@@ -5,6 +5,12 @@ import type { Warning } from '../calculation/warning';
 import type { Calculation, LimingCalculation } from '../records/recommendation';
 import { formatLayer } from './formatAmounts';
 
+const ADVICE_KEYS: Partial<Record<Warning['code'], 'reviewTarget' | 'compareMethods'>> = {
+  exceedsMaxV: 'reviewTarget',
+  exceedsAcidity: 'reviewTarget',
+  highGypsumNeed: 'compareMethods',
+};
+
 function formatWarning(warning: Warning, { t, formatFixed, formatNumber }: Locale): string {
   switch (warning.code) {
     case 'exceedsMaxV':
@@ -39,9 +45,22 @@ function formatDepthWarnings({ inputs: { sample } }: LimingCalculation, locale: 
   ];
 }
 
-/** Returns the need's warnings, and for liming those about the dose and the sample's depth. */
-export function formatWarnings(calculation: Calculation, locale: Locale): string[] {
-  const messages = calculation.need.warnings.map((warning) => formatWarning(warning, locale));
+/**
+ * Returns the need's warnings, and for liming those about the dose and the sample's depth.
+ * `isEditable` appends advice to the technician, which a saved recommendation must not carry.
+ */
+export function formatWarnings(
+  calculation: Calculation,
+  locale: Locale,
+  { isEditable = false } = {},
+): string[] {
+  const messages = calculation.need.warnings.map((warning) => {
+    const message = formatWarning(warning, locale);
+    const adviceKey = ADVICE_KEYS[warning.code];
+    return isEditable && adviceKey
+      ? `${message} ${locale.t(`calculation.advice.${adviceKey}`)}`
+      : message;
+  });
   if (calculation.kind === 'gypsum') return messages;
   return [
     ...messages,

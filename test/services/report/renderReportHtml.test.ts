@@ -91,23 +91,28 @@ describe('liming', () => {
     expect(renderText(REPORT_CASES.incaper2013)).toContain('assumes a 0–20 cm analysis');
   });
 
-  test('states the level of evidence with the source', () => {
-    expect(renderText(REPORT_CASES.incaper2013)).toContain(
-      'Incaper. It comes from a single transcription',
-    );
+  test('leaves out the advice to the technician', () => {
+    expect(renderText(REPORT_CASES.incaper2013)).not.toContain('Review the target');
+  });
+
+  test.each([
+    ['incaper2013', 'this method relies on a single one'],
+    ['baseSaturation', 'for this method, two or more agree'],
+  ] as const)('states the level of evidence of %s', (methodId, evidence) => {
+    expect(renderText(REPORT_CASES[methodId])).toContain(evidence);
   });
 });
 
 describe('gypsum', () => {
   test('when indicated, lists the criteria with their measured values', () => {
     expect(renderText(REPORT_CASES.sousaLobato2004)).toMatch(
-      /4\.35 t\/ha Gypsum indicated .+ Ca &lt; 0\.5 cmolc\/dm³ 0\.30 cmolc\/dm³ Met/,
+      /4\.35 t\/ha Gypsum indicated .+ Ca &lt; 0\.5 cmolc\/dm³ 0\.30 cmolc\/dm³ Indicates gypsum/,
     );
   });
 
   test('when not indicated, says that it is not required and why', () => {
     expect(renderText(REPORT_CASES.gypsumNotRequired)).toMatch(
-      /0 t\/ha Gypsum not required .+ Ca ≤ 0\.4 cmolc\/dm³ 2\.40 cmolc\/dm³ Not met/,
+      /0 t\/ha Gypsum not required .+ Ca ≤ 0\.4 cmolc\/dm³ 2\.40 cmolc\/dm³ Does not indicate/,
     );
   });
 

@@ -81,12 +81,12 @@ describe('a gypsum criterion', () => {
   test('keeps the digits that put its value on the right side of the limit', () => {
     const measurement = { value: 34.96, isMet: true };
 
-    expect(formatCriterion({ ...CRITERION, measurement }, en).measuredValue).toBe('34.96 %');
+    expect(formatCriterion({ ...CRITERION, measurement }, en).measuredValue).toBe('34.96%');
   });
 
   test('says when it was not measured', () => {
     expect(formatCriterion(CRITERION, en)).toEqual({
-      condition: 'V < 35 %',
+      condition: 'V < 35%',
       verdict: 'Not measured',
       isMet: false,
     });
@@ -104,7 +104,7 @@ describe('methods', () => {
 
   test('the information sheet prints the coefficients that are calculated with', () => {
     expect(formatMethodInfo('aluminium1999', pt).formulas[0]).toBe(
-      'Y = 4,002 − 0,125901 × Prem + 0,001205 × Prem^2 − 0,00000362 × Prem^3',
+      'Y = 4,002 − 0,125901 × Prem + 0,001205 × Prem² − 0,00000362 × Prem³',
     );
   });
 

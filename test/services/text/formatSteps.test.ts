@@ -29,7 +29,12 @@ function evaluatePrintedText(text, language) {
     language === 'pt'
       ? text.replaceAll(',', '.').replaceAll(';', ',').replace(/máx/g, 'max').replace(/mín/g, 'min')
       : text;
-  const source = englishText.replaceAll('×', '*').replaceAll('−', '-').replaceAll('^', '**');
+  const source = englishText
+    .replaceAll('×', '*')
+    .replaceAll('−', '-')
+    .replaceAll('^', '**')
+    .replaceAll('²', '**2')
+    .replaceAll('³', '**3');
   return new Function('max', 'min', `return ${source};`)(Math.max, Math.min);
 }
 

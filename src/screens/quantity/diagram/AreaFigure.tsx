@@ -4,6 +4,7 @@ import { useColors } from '../../../components/theme/useColors';
 import { FIELD_DEFS } from '../../../services/quantity/quantityFields';
 import { CANVAS, MAX_CUT_DEPTH, SURFACE_Y, type FigureProps, GROUND_DEPTH } from './canvas';
 import { DepthDimension } from './DepthDimension';
+import { DimensionLine } from './DimensionLine';
 import { SizeLabel } from './SizeLabel';
 import { LIMED_SOIL_FILL } from './SoilProfile';
 
@@ -25,6 +26,7 @@ export function AreaFigure({ values }: FigureProps) {
   const { depthCm = PLACEHOLDER_DEPTH_CM, coveragePct = 100 } = values;
   const depth = (MAX_CUT_DEPTH * depthCm) / FIELD_DEFS.depthCm.rule.max;
   const bandWidth = (BAND_SPACING * coveragePct) / 100;
+  const coverageLineY = SURFACE_Y + depth + 16;
   const drawBands = (farSide: string) =>
     BAND_STARTS.map((x) => `M${x} ${SURFACE_Y}h${bandWidth}${farSide}h${-bandWidth}Z`).join('');
   const seedlings = BAND_STARTS.flatMap((x) =>
@@ -38,11 +40,12 @@ export function AreaFigure({ values }: FigureProps) {
       <Path d={drawBands(`l${GROUND_DEPTH} ${-GROUND_DEPTH}`)} fill={colors.limestoneShade} />
       <Path d={drawBands(`v${depth}`)} fill={LIMED_SOIL_FILL} />
       <Path d={seedlings.join('')} fill={colors.ratings.good.bar} />
+      <DimensionLine x={-BAND_SPACING} y={coverageLineY} length={bandWidth} direction="right" />
       <SizeLabel
         field="coveragePct"
-        values={values}
+        value={values.coveragePct}
         x={bandWidth / 2 - BAND_SPACING}
-        y={SURFACE_Y}
+        y={coverageLineY}
       />
       <DepthDimension field="depthCm" values={values} x={DEPTH_LINE_X} length={depth} />
     </G>

@@ -17,7 +17,7 @@ export function DepthDimension({ field, values, x, length }: DepthDimensionProps
   return (
     <>
       <DimensionLine x={x} y={SURFACE_Y} length={length} direction="down" />
-      <SizeLabel field={field} values={values} x={x + 8} y={labelY} anchor="start" />
+      <SizeLabel field={field} value={values[field]} x={x + 8} y={labelY} anchor="start" />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { useColors } from '../../../components/theme/useColors';
@@ -10,7 +11,12 @@ interface DimensionLineProps {
 }
 
 /** A measuring line from (`x`, `y`), with a tick at each end. Its edge keeps it visible on lime. */
-export function DimensionLine({ x, y, length, direction }: DimensionLineProps) {
+export const DimensionLine = memo(function DimensionLine({
+  x,
+  y,
+  length,
+  direction,
+}: DimensionLineProps) {
   const colors = useColors();
   const path =
     direction === 'right'
@@ -22,4 +28,4 @@ export function DimensionLine({ x, y, length, direction }: DimensionLineProps) {
       <Path d={path} stroke={colors.textOnInverse} strokeWidth={1.5} />
     </G>
   );
-}
+});

@@ -47,19 +47,20 @@ export function ExcavationFigure({ mode, values }: ExcavationFigureProps) {
   const right = left + width;
   const nearEdge = `M${left} ${SURFACE_Y}h${width}`;
   const section = mode === 'furrowTri' ? `l${-width / 2} ${depth}Z` : `v${depth}h${-width}Z`;
-  const widthLineY = SURFACE_Y + depth + 16;
+  // A triangular furrow has its width only at the opening.
+  const widthLineY = mode === 'furrowTri' ? SURFACE_Y - 12 : SURFACE_Y + depth + 16;
 
   return (
     <G>
       <Path d={`${nearEdge}l${recession} ${-recession}h${-width}Z`} fill={colors.limestoneShade} />
       <Path d={nearEdge + section} fill={LIMED_SOIL_FILL} />
       <DimensionLine x={left} y={widthLineY} length={width} direction="right" />
-      <SizeLabel field="width" values={values} x={CENTER_X} y={widthLineY} />
+      <SizeLabel field="width" value={values.width} x={CENTER_X} y={widthLineY} />
       <DepthDimension field="depth" values={values} x={right + 10} length={depth} />
       {mode === 'pit' && (
         <SizeLabel
           field="length"
-          values={values}
+          value={values.length}
           x={right + recession / 2 + 12}
           y={SURFACE_Y - Math.max(recession / 2, 12)}
           anchor="start"

@@ -7,7 +7,7 @@ import { DepthDimension } from './DepthDimension';
 import { SizeLabel } from './SizeLabel';
 import { LIMED_SOIL_FILL } from './SoilProfile';
 
-const CROWN_Y = 27;
+const CROWN_Y = 31;
 const MIN_RADIUS = 20;
 const MAX_RADIUS = 80;
 const PLACEHOLDER_CROWN_AREA_DM2 = 1000;
@@ -40,7 +40,13 @@ export function PlantFigure({ values }: FigureProps) {
         fill={foliage}
       />
       <Circle cx={CENTER_X} cy={CROWN_Y - 3} r={Math.min(19, radius * 0.6)} fill={foliage} />
-      <SizeLabel field="crownArea" values={values} x={right + 8} y={CROWN_Y + 3} anchor="start" />
+      <SizeLabel
+        field="crownArea"
+        value={values.crownArea}
+        x={right + 8}
+        y={SURFACE_Y - 13}
+        anchor="start"
+      />
       <DepthDimension field="plantDepth" values={values} x={right + 10} length={depth} />
     </G>
   );

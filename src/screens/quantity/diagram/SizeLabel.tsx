@@ -1,9 +1,9 @@
+import { memo } from 'react';
 import { G, Rect, Text as SvgText } from 'react-native-svg';
 
 import { FONTS } from '../../../components/theme/typography';
 import { useColors } from '../../../components/theme/useColors';
 import type { QuantityField } from '../../../services/quantity/quantityFields';
-import type { QuantityValues } from '../../../services/quantity/quantityForm';
 import type { Locale } from '../../../utils/i18n/locale';
 import { useLocale } from '../../../utils/i18n/useLocale';
 
@@ -24,22 +24,21 @@ const LABEL_UNITS = {
 
 interface SizeLabelProps {
   field: keyof typeof LABEL_UNITS;
-  values: QuantityValues;
+  value: number | undefined;
   x: number;
   y: number;
   /** Which point of the label lies at `x`. */
   anchor?: 'start' | 'middle';
 }
 
-function formatSize({ field, values }: SizeLabelProps, { t, formatNumber }: Locale): string {
-  const value = values[field];
+function formatSize({ field, value }: SizeLabelProps, { t, formatNumber }: Locale): string {
   if (value === undefined) return t(`quantity.diagramLabel.${field}`);
   const { scale, unit } = LABEL_UNITS[field];
   return formatNumber(value * scale, 2) + unit;
 }
 
 /** A size in cm, m² or %, or its name until it is typed. */
-export function SizeLabel(props: SizeLabelProps) {
+export const SizeLabel = memo(function SizeLabel(props: SizeLabelProps) {
   const colors = useColors();
   const { x, y, anchor = 'middle' } = props;
   const text = formatSize(props, useLocale());
@@ -68,4 +67,4 @@ export function SizeLabel(props: SizeLabelProps) {
       </SvgText>
     </G>
   );
-}
+});

@@ -22,9 +22,9 @@ export function CalculatorFooter({ action, blocker, saveState, onPress }: Calcul
       {action === 'save' && saveState.hasFailed && <SaveErrorNotice />}
       {blocker && (
         <Text variant="caption" color="textSecondary" style={styles.reason}>
-          {blocker.setupLabel === undefined
-            ? t('calculator.blockedAction', { reason: blocker.title })
-            : blocker.message}
+          {blocker.isFormIncomplete
+            ? blocker.message
+            : t('calculator.blockedAction', { reason: blocker.title })}
         </Text>
       )}
       <Button

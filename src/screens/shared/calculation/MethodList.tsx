@@ -11,6 +11,7 @@ import type { Sample } from '../../../services/records/sample';
 import type { MethodId } from '../../../services/text/formatMethod';
 import { formatWarnings } from '../../../services/text/formatWarnings';
 import { useLocale } from '../../../utils/i18n/useLocale';
+import type { Blocker } from './blocker';
 import { BlockerNotice } from './BlockerNotice';
 import { MethodRow } from './MethodRow';
 import type { MethodOutcome } from './methodOutcome';
@@ -32,17 +33,22 @@ interface MethodDetailsProps {
   options: ReactNode;
 }
 
+/** An incomplete form or an invalid sample is reported once, and not on every row. */
+function isMethodFault(blocker: Blocker | undefined): boolean {
+  return blocker !== undefined && !blocker.isFormIncomplete && !blocker.isSampleInvalid;
+}
+
 function MethodDetails({ sample, outcome: { calculation, blocker }, options }: MethodDetailsProps) {
   const locale = useLocale();
   const styles = useStyles();
   const warnings = calculation ? formatWarnings(calculation, locale) : [];
-  const fault = blocker?.setupLabel === undefined ? blocker : undefined;
+  const fault = blocker?.isFormIncomplete ? undefined : blocker;
   if (!options && !fault && warnings.length === 0) return null;
   return (
     <View style={styles.details}>
       {!fault?.missingFields && options}
       {fault && <BlockerNotice blocker={fault} sampleId={sample.id} />}
-      {calculation && <WarningList calculation={calculation} />}
+      {calculation && <WarningList isEditable calculation={calculation} />}
     </View>
   );
 }
@@ -85,6 +91,7 @@ export function MethodList<Id extends MethodId>({
                 barLength={needTha && needTha / maxNeedTha}
                 note={getNote(methodId)}
                 blockerTitle={outcome.blocker?.title}
+                hasFault={isMethodFault(outcome.blocker)}
                 setupLabel={outcome.blocker?.setupLabel}
                 onSelect={onSelect}
               />

@@ -29,6 +29,8 @@ interface MethodRowProps {
   /** Qualifies the need. */
   note?: string;
   blockerTitle?: string;
+  /** Prints `blockerTitle` under the name. */
+  hasFault: boolean;
   setupLabel?: string;
   onSelect(methodId: MethodId): void;
 }
@@ -60,6 +62,34 @@ function FaultLine({ message }: { message: string }) {
   );
 }
 
+interface MethodLabelProps {
+  name: string;
+  details: string;
+  fault: string | undefined;
+  isSelected: boolean;
+}
+
+const MethodLabel = memo(function MethodLabel({
+  name,
+  details,
+  fault,
+  isSelected,
+}: MethodLabelProps) {
+  const styles = useStyles();
+  return (
+    <>
+      <RadioMark isSelected={isSelected} />
+      <View style={styles.content}>
+        <Text variant="bodyStrong">{name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {details}
+        </Text>
+        {fault !== undefined && <FaultLine message={fault} />}
+      </View>
+    </>
+  );
+});
+
 export const MethodRow = memo(function MethodRow({
   methodId,
   isSelected,
@@ -67,6 +97,7 @@ export const MethodRow = memo(function MethodRow({
   barLength = 0,
   note,
   blockerTitle,
+  hasFault,
   setupLabel,
   onSelect,
 }: MethodRowProps) {
@@ -88,22 +119,19 @@ export const MethodRow = memo(function MethodRow({
       onPress={() => onSelect(methodId)}
       style={styles.row}
     >
-      <RadioMark isSelected={isSelected} />
-      <View style={styles.content}>
-        <Text variant="bodyStrong">{name}</Text>
-        <Text variant="caption" color="textSecondary">
-          {details}
-        </Text>
-        {blockerTitle !== undefined && setupLabel === undefined && (
-          <FaultLine message={blockerTitle} />
-        )}
-      </View>
+      <MethodLabel
+        name={name}
+        details={details}
+        fault={hasFault ? blockerTitle : undefined}
+        isSelected={isSelected}
+      />
       {need && <NeedBar text={need.text} length={barLength} />}
       {setupLabel !== undefined && (
         <View style={styles.setup}>
           <Chip label={setupLabel} />
         </View>
       )}
+      {!need && !hasFault && setupLabel === undefined && <Text color="textSecondary">–</Text>}
     </Touchable>
   );
 });
@@ -114,7 +142,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: 10,
     paddingHorizontal: 10,
-    paddingVertical: 6,
+    paddingVertical: SPACING.xs,
   },
   content: { flex: 1 },
   need: { minWidth: 56, gap: 2 },

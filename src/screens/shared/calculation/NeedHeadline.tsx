@@ -11,11 +11,12 @@ import { formatNeed } from '../../../services/text/formatAmounts';
 import { formatWarnings } from '../../../services/text/formatWarnings';
 import { useLocale } from '../../../utils/i18n/useLocale';
 import type { MethodOutcome } from './methodOutcome';
+import { VerdictChip } from './VerdictChip';
 
 interface NeedHeadlineProps {
   title: string;
   outcome: MethodOutcome;
-  /** Qualifies the need: its layer, or a chip. */
+  /** The layer that the need refers to. */
   children?: ReactNode;
 }
 
@@ -39,6 +40,7 @@ export function NeedHeadline({ title, outcome, children }: NeedHeadlineProps) {
         )}
         <View style={styles.qualifiers}>
           {children}
+          {calculation && <VerdictChip calculation={calculation} />}
           {warningCount > 0 && (
             <Chip
               rating="poor"
@@ -60,6 +62,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     alignContent: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACING.md,
   },
   blocker: { flexShrink: 1 },
   qualifiers: {

@@ -6,7 +6,9 @@ export interface Blocker {
   title: string;
   /** What to do next. */
   message: string;
-  /** Set when the form only has to be filled in, which is not a fault. Short enough for a chip. */
+  /** The form only has to be filled in, which is not a fault. */
+  isFormIncomplete?: boolean;
+  /** A chip's label, for a method whose own inputs appear once it is selected. */
   setupLabel?: string;
   /** The sample's fields that the method lacks. */
   missingFields?: SoilField[];

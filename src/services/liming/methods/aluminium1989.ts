@@ -20,7 +20,7 @@ export const aluminium1989: LimingMethod = {
       code: 'bufferFromClayClass',
       value: clayPct,
     });
-    sheet.addStep(CA_MG_DEFICIT, { code: 'targetFrom1999Table' });
+    sheet.addStep(CA_MG_DEFICIT);
     sheet.addStep(BASE_NEED);
     return applyPrnt(sheet);
   },

@@ -53,7 +53,7 @@ export const PAGE_STYLES = html`<style>
     display: block;
   }
   section {
-    margin-top: 1.1em;
+    margin-top: 1em;
   }
   small,
   dt,
@@ -86,7 +86,7 @@ export const PAGE_STYLES = html`<style>
   .facts {
     display: flex;
     flex-wrap: wrap;
-    gap: 0.5em 2.4em;
+    gap: 0.5em 1.2em;
   }
   .facts small {
     display: block;
@@ -104,15 +104,12 @@ export const PAGE_STYLES = html`<style>
     border-radius: 12px;
   }
   .figures {
-    display: flex;
-    gap: 0.8em 1.4em;
+    display: grid;
+    grid: auto auto / auto-flow minmax(min-content, 1fr);
+    column-gap: 1.4em;
   }
   .figure {
-    display: flex;
-    flex: 1;
-    flex-direction: column;
-    justify-content: space-between;
-    min-width: min-content;
+    display: contents;
     overflow-wrap: normal;
   }
   .figure strong {
@@ -121,7 +118,7 @@ export const PAGE_STYLES = html`<style>
     letter-spacing: -0.02em;
   }
   .verdict {
-    flex: 2;
+    grid-area: span 2 / span 2;
     align-self: center;
     font-size: 1.8em;
     font-weight: 700;
@@ -135,6 +132,7 @@ export const PAGE_STYLES = html`<style>
     display: grid;
     grid-template-columns: repeat(3, 1fr);
     gap: 1.4em;
+    max-width: 80%;
     margin-top: 0.3em;
   }
   .met {
@@ -184,8 +182,8 @@ export const PAGE_STYLES = html`<style>
   }
   .step {
     display: grid;
-    grid-template-columns: 21% 1fr 1fr 17%;
-    column-gap: 1em;
+    grid-template-columns: 22% 1.08fr 1fr 15.5%;
+    column-gap: 0.7em;
     padding: 0.3em 0;
     border-top: 1px solid var(--rule);
     font-size: 0.95em;
@@ -199,8 +197,11 @@ export const PAGE_STYLES = html`<style>
     font-style: italic;
   }
 
-  .source {
-    margin-top: 0.25em;
+  /* Takes a short report's signature to the foot of the page. WebKit paginates flex columns badly. */
+  @media print {
+    .findings {
+      min-height: 177mm;
+    }
   }
   .signature {
     margin-top: 0.4em;
@@ -215,20 +216,20 @@ export const PAGE_STYLES = html`<style>
     justify-content: center;
     width: 75mm;
     max-width: 100%;
-    height: 19mm;
+    height: 17mm;
     margin: 0 auto 0.4em;
     border-bottom: 1px solid var(--ink);
   }
   .signature img {
     max-width: 100%;
-    max-height: 18.5mm;
+    max-height: 16.5mm;
     object-fit: contain;
   }
   footer {
     display: flex;
     justify-content: space-between;
     gap: 0.3em 3em;
-    margin-top: 1.2em;
+    margin-top: 0.8em;
     padding-top: 0.6em;
     border-top: 1px solid var(--rule);
   }

@@ -10,7 +10,7 @@ function renderStep({ name, formula, substitution, result, note }: FormattedStep
   return html`<div class="step unbroken">
     <p class="step-name">${name}</p>
     <p class="step-formula muted">${formula}</p>
-    <p class="step-substitution">${substitution}</p>
+    <p class="step-substitution">${substitution !== result.text && substitution}</p>
     <p class="step-result"><b>${joinValueAndUnit(result)}</b></p>
     ${note && html`<p class="step-note">${note}</p>`}
   </div>`;

@@ -2,7 +2,7 @@ import { toCalendarDate } from '../../../utils/calendarDate';
 import type { Locale } from '../../../utils/i18n/locale';
 import { LOGO_BACKGROUND, LOGO_PATHS } from '../../../utils/logo';
 import { SOIL_LAYER_COLORS, TOPSOIL_COLOR } from '../../../utils/soilColors';
-import type { Sample } from '../../records/sample';
+import type { Recommendation } from '../../records/recommendation';
 import { formatLayer } from '../../text/formatAmounts';
 import { html, type Html } from '../html';
 import type { ReportDetails } from '../reportDetails';
@@ -31,8 +31,15 @@ export function renderHeader(title: string, createdAt: string, locale: Locale): 
     ${SOIL_RULE}`;
 }
 
-export function renderIdentification(details: ReportDetails, sample: Sample, locale: Locale): Html {
+export function renderIdentification(
+  details: ReportDetails,
+  { kind, inputs: { sample } }: Recommendation,
+  locale: Locale,
+): Html {
   const { t, formatDate } = locale;
+  const layer = formatLayer(sample.depthCm, locale);
+  const layers =
+    kind === 'gypsum' && sample.subsoil ? t('report.document.layersWithSubsoil', { layer }) : layer;
   const facts: Fact[] = [
     { label: t('report.document.customer'), value: renderTypedText(details.customerName) },
     { label: t('report.document.sample'), value: renderTypedText(details.sampleLabel) },
@@ -42,7 +49,7 @@ export function renderIdentification(details: ReportDetails, sample: Sample, loc
   }
   facts.push({
     label: t('report.document.sampled'),
-    value: `${formatDate(sample.sampledAt)} · ${formatLayer(sample.depthCm, locale)}`,
+    value: `${formatDate(sample.sampledAt)} · ${layers}`,
   });
   return html`<section class="identification">${renderFacts(facts)}</section>`;
 }

@@ -16,29 +16,32 @@ function renderFigure({ label, value, shares }: Figure): Html {
 
 function renderCriterion({ condition, measuredValue, verdict, isMet }: FormattedCriterion): Html {
   return html`<li class="${isMet ? 'met' : ''}">
-    <b>${condition}</b> <span>${measuredValue}</span> <span>${verdict}</span>
+    <b>${condition}</b> <span>${measuredValue ?? '–'}</span> <span>${verdict}</span>
   </li>`;
 }
 
-export function renderOutcome({
-  need,
-  quantities,
-  verdict,
-  explanation,
-  criteria,
-}: FormattedOutcome): Html {
+function renderCriteria(criteria: readonly FormattedCriterion[], { t }: Locale): Html {
+  return html`<ul class="criteria">
+    <li class="fine-print">
+      <span>${t('report.document.criteria.condition')}</span>
+      <span>${t('report.document.criteria.measuredValue')}</span>
+      <span>${t('report.document.criteria.verdict')}</span>
+    </li>
+    ${criteria.map(renderCriterion)}
+  </ul>`;
+}
+
+export function renderOutcome(
+  { need, quantities, verdict, explanation, criteria }: FormattedOutcome,
+  locale: Locale,
+): Html {
   return html`<section class="outcome unbroken">
     <div class="figures">
       ${[need, ...quantities].map(renderFigure)}
       ${verdict && html`<p class="verdict">${verdict}</p>`}
     </div>
     ${explanation && html`<p class="explanation">${explanation}</p>`}
-    ${
-      criteria.length > 0 &&
-      html`<ul class="criteria">
-        ${criteria.map(renderCriterion)}
-      </ul>`
-    }
+    ${criteria.length > 0 && renderCriteria(criteria, locale)}
   </section>`;
 }
 

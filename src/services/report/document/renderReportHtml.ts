@@ -31,7 +31,6 @@ export function renderReportHtml(
   locale: Locale,
 ): string {
   const { t, language, formatTimestamp } = locale;
-  const { sample } = recommendation.inputs;
   const outcome = formatOutcome(recommendation, locale);
   const warnings = formatWarnings(recommendation, locale);
   const calculationDate = formatTimestamp(recommendation.createdAt);
@@ -50,12 +49,14 @@ export function renderReportHtml(
       <body>
         ${renderHeader(outcome.title, createdAt, locale)}
         <main>
-          ${renderIdentification(details, sample, locale)} ${renderOutcome(outcome)}
-          ${renderWarnings(warnings, locale)}
-          <section class="unbroken">
-            ${renderFacts(formatParameters(recommendation, locale))}
-          </section>
-          ${renderAnalysis(recommendation, locale)} ${renderCalculation(recommendation, locale)}
+          <div class="findings">
+            ${renderIdentification(details, recommendation, locale)}
+            ${renderOutcome(outcome, locale)} ${renderWarnings(warnings, locale)}
+            <section class="unbroken">
+              ${renderFacts(formatParameters(recommendation, locale))}
+            </section>
+            ${renderAnalysis(recommendation, locale)} ${renderCalculation(recommendation, locale)}
+          </div>
           <div class="unbroken">
             ${renderSources(recommendation, locale)}
             ${renderSignature(details, signatureDataUri, locale)}

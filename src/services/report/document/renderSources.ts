@@ -3,9 +3,16 @@ import type { Locale } from '../../../utils/i18n/locale';
 import { classifyFertility } from '../../fertility/classifyFertility';
 import type { LimingRecommendation, Recommendation } from '../../records/recommendation';
 import type { SoilAnalysis } from '../../soil/analysis';
-import { formatInputName, formatMethodInfo } from '../../text/formatMethod';
+import { formatInputName, formatMethodSource, type MethodId } from '../../text/formatMethod';
 import { getCropTargetFields } from '../../text/formatParameters';
 import { html, type Html } from '../html';
+
+const SINGLE_SOURCE_METHOD_IDS: readonly MethodId[] = [
+  'aluminium1989',
+  'guarconi2007',
+  'teixeira2020',
+  'incaper2013',
+];
 
 function formatCropSources(recommendation: LimingRecommendation, locale: Locale): string[] {
   const { t } = locale;
@@ -19,7 +26,7 @@ function formatCropSources(recommendation: LimingRecommendation, locale: Locale)
   }
   // The maximum V is printed only in this warning.
   if (inputs.cropId !== undefined && need.warnings.some(({ code }) => code === 'exceedsMaxV')) {
-    sources.push(t('crops.maxVSource'));
+    sources.push(t('report.source.maxV'));
   }
   return sources;
 }
@@ -36,14 +43,17 @@ function formatClassSources(analysis: SoilAnalysis, { t }: Locale): string[] {
 
 export function renderSources(recommendation: Recommendation, locale: Locale): Html {
   const { request, sample } = recommendation.inputs;
-  const { source, evidence } = formatMethodInfo(request.methodId, locale);
+  const evidence = SINGLE_SOURCE_METHOD_IDS.includes(request.methodId)
+    ? 'singleSource'
+    : 'confirmed';
   const sources = [
-    locale.t('report.source.method', { source, evidence }),
+    locale.t('report.source.method', { source: formatMethodSource(request.methodId, locale) }),
     ...(recommendation.kind === 'liming' ? formatCropSources(recommendation, locale) : []),
     ...formatClassSources(sample.analysis, locale),
+    locale.t(`report.source.evidence.${evidence}`),
   ];
   return html`<section>
     <h2>${locale.t('report.document.sources')}</h2>
-    ${sources.map((text) => html`<p class="fine-print source">${text}</p>`)}
+    <p class="fine-print">${sources.join(' ')}</p>
   </section>`;
 }

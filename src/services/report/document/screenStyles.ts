@@ -27,7 +27,12 @@ export const SCREEN_STYLES = html`<style>
     }
     .figures,
     footer {
+      display: flex;
       flex-direction: column;
+      row-gap: 0.6em;
+    }
+    .figure {
+      display: block;
     }
     .figure strong {
       font-size: 2.3em;
@@ -37,8 +42,9 @@ export const SCREEN_STYLES = html`<style>
       font-size: 1.4em;
     }
     .criteria li {
-      grid-template-columns: 1fr auto 24%;
-      gap: 0.5em;
+      grid-template-columns: 1.3fr 1fr 26%;
+      gap: 0.8em;
+      max-width: none;
       font-size: 0.9em;
     }
     .fertigram {

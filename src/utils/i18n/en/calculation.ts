@@ -51,7 +51,7 @@ export const calculation = {
     smallerNeed: 'Smaller of the two',
     deficitCheck: 'Check against the deficit',
     organicMatter: 'Organic matter',
-    organicMatterModel: 'Model with organic matter',
+    organicMatterModel: 'Model with OM',
     acidityModel: 'Model with H+Al',
     selectedModel: 'Selected dose',
     depthFactor: 'Depth factor',
@@ -80,7 +80,6 @@ export const calculation = {
     bufferFromClayClass: 'Y follows the texture class of a soil with {{value}}% clay.',
     bufferFromClay: 'Y comes from clay, because remaining P was not measured.',
     bufferFromRemainingP: 'Y comes from remaining P, which takes priority over clay.',
-    targetFrom1999Table: 'Unless set by the technician, X comes from the 1999 crop table.',
     baseSaturationIsSmaller: 'Base saturation gives the smaller dose.',
     aluminiumIsSmaller: 'Al and Ca+Mg gives the smaller dose.',
     needsAreEqual: 'Both methods give the same dose.',
@@ -106,18 +105,21 @@ export const calculation = {
   },
   warning: {
     exceedsMaxV:
-      'This dose takes base saturation to {{projectedV}}%, above the maximum of {{maxV}}%. Review the target or the method.',
+      'This dose takes base saturation to {{projectedV}}%, above the maximum of {{maxV}}%.',
     maxVNotChecked:
       'Base saturation after liming could not be checked against the maximum. That needs Ca, Mg, K and H+Al.',
     exceedsAcidity:
-      'The need exceeds the potential acidity (H+Al): there is more lime than acidity to neutralise. Review the target or the method.',
+      'The need exceeds the potential acidity (H+Al): there is more lime than acidity to neutralise.',
     splitApplication:
       'The need exceeds the {{limit}} t/ha advised at one time for this crop. Split the application.',
     splitDose:
       'The dose exceeds the {{limit}} t/ha advised at one time for this crop. Split the application.',
-    highGypsumNeed:
-      'The need exceeds {{limit}} t/ha, and this method has no upper limit. Check the analysis and compare with another method.',
+    highGypsumNeed: 'The need exceeds {{limit}} t/ha, and this method has no upper limit.',
     sampleDepth: 'This sample is from {{layer}}, but the method assumes a 0–20 cm analysis.',
+  },
+  advice: {
+    reviewTarget: 'Review the target or the method.',
+    compareMethods: 'Check the analysis and compare with another method.',
   },
   fault: {
     unreachable: 'Targets unreachable with these limestones',
@@ -142,8 +144,8 @@ export const calculation = {
     alSaturationPct: 'm',
     baseSaturationPct: 'V',
     caSaturationPct: 'Ca/t',
-    met: 'Met',
-    notMet: 'Not met',
+    met: 'Indicates gypsum',
+    notMet: 'Does not indicate',
     notMeasured: 'Not measured',
   },
   geometry: {

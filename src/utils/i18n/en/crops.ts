@@ -15,9 +15,9 @@ export const crops = {
   currentTarget: 'Current target',
   requiredVSymbol: 'V2',
   rowValues:
-    'Ca+Mg\u00a0{{caMgSum}} · max\u00a0V\u00a0{{maxV}}% · max\u00a0Al\u00a0{{maxAlSaturation}}%',
+    'Ca+Mg\u00a0{{caMgSum}} · max\u00a0V\u00a0{{maxV}}% · max\u00a0m\u00a0{{maxAlSaturation}}%',
   value: {
-    requiredV: 'Required V (V2)',
+    requiredV: 'Target V2',
     caMgSum: 'Ca+Mg sum (X)',
     maxV: 'Maximum V',
     maxAlSaturation: 'Maximum Al saturation (mt)',

@@ -9,7 +9,7 @@ export const gypsum = {
   estimateNotice:
     'Only the 20–40 cm layer tells whether to apply gypsum. Without it, these doses are estimates.',
   addSubsoil: 'Add subsoil values',
-  missingSubsoilInputs: 'Missing {{inputs}} at 20–40 cm',
+  missingSubsoilInputs: 'Missing {{inputs}} in the subsoil',
   cropCycle: { label: 'Crop cycle', annual: 'Annual', perennial: 'Perennial' },
   cropCycleNote: { annual: 'annual crop', perennial: 'perennial crop' },
   criteria: {

@@ -94,7 +94,7 @@ export const report = {
     crop: 'Crop',
     requiredV: 'Target V2',
     caMgSum: 'Target Ca+Mg (X)',
-    maxAlSaturation: 'Tolerated Al saturation (mt)',
+    maxAlSaturation: 'Maximum Al saturation (mt)',
     cecShares: 'Targets in the CEC',
     limestone: 'Limestone',
     application: 'Application',
@@ -107,6 +107,8 @@ export const report = {
     sample: 'Sample',
     location: 'Location',
     sampled: 'Sampled',
+    layersWithSubsoil: '{{layer}} and 20–40 cm',
+    criteria: { condition: 'Criterion', measuredValue: 'Measured', verdict: 'Result' },
     warning: 'Warning:',
     analysis: 'Soil analysis and fertigram',
     calculation: 'Calculation',
@@ -127,10 +129,15 @@ export const report = {
     calculatedOn: 'Calculated with Solalvo on {{date}}',
   },
   source: {
-    method: 'Method: {{source}}. {{evidence}}',
-    cropTargets:
-      'Crop targets ({{targets}}): Quadro 8.1 of the 5ª Aproximação (CFSEMG, 1999), from transcriptions.',
-    classes:
-      'Fertility classes: {{sources}}. They are not specific to the crop; independent transcriptions agree on them.',
+    method: 'Method: {{source}}.',
+    cropTargets: 'Crop targets ({{targets}}): Quadro 8.1 of the 5ª Aproximação (CFSEMG, 1999).',
+    maxV: 'Maximum V: reference limit from Pauletti & Motta (2019).',
+    classes: 'Fertility classes, not specific to the crop: {{sources}}.',
+    evidence: {
+      confirmed:
+        'Solalvo takes tables and coefficients from secondary sources; for this method, two or more agree.',
+      singleSource:
+        'Solalvo takes tables and coefficients from secondary sources; this method relies on a single one.',
+    },
   },
 } as const;

@@ -54,7 +54,7 @@ export const calculation: Translation<typeof en> = {
     smallerNeed: 'Menor das duas',
     deficitCheck: 'Comparação com o déficit',
     organicMatter: 'Matéria orgânica',
-    organicMatterModel: 'Modelo com matéria orgânica',
+    organicMatterModel: 'Modelo com MO',
     acidityModel: 'Modelo com H+Al',
     selectedModel: 'Dose selecionada',
     depthFactor: 'Fator de profundidade',
@@ -83,7 +83,6 @@ export const calculation: Translation<typeof en> = {
     bufferFromClayClass: 'Y segue a classe de textura de um solo com {{value}}% de argila.',
     bufferFromClay: 'Y vem da argila, pois o P remanescente não foi medido.',
     bufferFromRemainingP: 'Y vem do P remanescente, que tem prioridade sobre a argila.',
-    targetFrom1999Table: 'Se não for definido pelo técnico, X vem da tabela de culturas de 1999.',
     baseSaturationIsSmaller: 'A saturação por bases dá a menor dose.',
     aluminiumIsSmaller: 'O método de Al e Ca+Mg dá a menor dose.',
     needsAreEqual: 'Os dois métodos dão a mesma dose.',
@@ -110,18 +109,21 @@ export const calculation: Translation<typeof en> = {
   },
   warning: {
     exceedsMaxV:
-      'Esta dose leva a saturação por bases a {{projectedV}}%, acima do máximo de {{maxV}}%. Revise a meta ou o método.',
+      'Esta dose leva a saturação por bases a {{projectedV}}%, acima do máximo de {{maxV}}%.',
     maxVNotChecked:
       'Não foi possível comparar a saturação por bases após a calagem com o máximo. Para isso são necessários Ca, Mg, K e H+Al.',
     exceedsAcidity:
-      'A necessidade supera a acidez potencial (H+Al): há mais calcário do que acidez a neutralizar. Revise a meta ou o método.',
+      'A necessidade supera a acidez potencial (H+Al): há mais calcário do que acidez a neutralizar.',
     splitApplication:
       'A necessidade supera o limite de {{limit}} t/ha por aplicação indicado para esta cultura. Parcele a aplicação.',
     splitDose:
       'A dose supera o limite de {{limit}} t/ha por aplicação indicado para esta cultura. Parcele a aplicação.',
-    highGypsumNeed:
-      'A necessidade supera {{limit}} t/ha, e este método não tem limite superior. Confira a análise e compare com outro método.',
+    highGypsumNeed: 'A necessidade supera {{limit}} t/ha, e este método não tem limite superior.',
     sampleDepth: 'Esta amostra é de {{layer}}, mas o método pressupõe uma análise de 0–20 cm.',
+  },
+  advice: {
+    reviewTarget: 'Revise a meta ou o método.',
+    compareMethods: 'Confira a análise e compare com outro método.',
   },
   fault: {
     unreachable: 'Metas inatingíveis com estes calcários',
@@ -146,8 +148,8 @@ export const calculation: Translation<typeof en> = {
     alSaturationPct: 'm',
     baseSaturationPct: 'V',
     caSaturationPct: 'Ca/t',
-    met: 'Atendido',
-    notMet: 'Não atendido',
+    met: 'Indica gesso',
+    notMet: 'Não indica',
     notMeasured: 'Não medido',
   },
   geometry: {

@@ -18,9 +18,9 @@ export const crops: Translation<typeof en> = {
   currentTarget: 'Meta atual',
   requiredVSymbol: 'V2',
   rowValues:
-    'Ca+Mg\u00a0{{caMgSum}} · V\u00a0máx.\u00a0{{maxV}}% · Al\u00a0máx.\u00a0{{maxAlSaturation}}%',
+    'Ca+Mg\u00a0{{caMgSum}} · V\u00a0máx.\u00a0{{maxV}}% · m\u00a0máx.\u00a0{{maxAlSaturation}}%',
   value: {
-    requiredV: 'V desejada (V2)',
+    requiredV: 'V2 desejada',
     caMgSum: 'Soma Ca+Mg (X)',
     maxV: 'V máxima',
     maxAlSaturation: 'Saturação máxima por Al (mt)',

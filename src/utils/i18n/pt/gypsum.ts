@@ -12,7 +12,7 @@ export const gypsum: Translation<typeof en> = {
   estimateNotice:
     'Só a camada de 20–40 cm diz se o gesso deve ser aplicado. Sem ela, estas doses são estimativas.',
   addSubsoil: 'Informar valores do subsolo',
-  missingSubsoilInputs: 'Falta informar {{inputs}} em 20–40 cm',
+  missingSubsoilInputs: 'Falta informar {{inputs}} no subsolo',
   cropCycle: { label: 'Ciclo da cultura', annual: 'Anual', perennial: 'Perene' },
   cropCycleNote: { annual: 'cultura anual', perennial: 'cultura perene' },
   criteria: {

@@ -98,7 +98,7 @@ export const report: Translation<typeof en> = {
     crop: 'Cultura',
     requiredV: 'V2 desejada',
     caMgSum: 'Ca+Mg desejado (X)',
-    maxAlSaturation: 'Saturação por Al tolerada (mt)',
+    maxAlSaturation: 'Saturação máxima por Al (mt)',
     cecShares: 'Metas na CTC',
     limestone: 'Calcário',
     application: 'Aplicação',
@@ -111,6 +111,8 @@ export const report: Translation<typeof en> = {
     sample: 'Amostra',
     location: 'Local',
     sampled: 'Coleta',
+    layersWithSubsoil: '{{layer}} e 20–40 cm',
+    criteria: { condition: 'Critério', measuredValue: 'Medido', verdict: 'Resultado' },
     warning: 'Atenção:',
     analysis: 'Análise de solo e fertigrama',
     calculation: 'Memória de cálculo',
@@ -131,10 +133,15 @@ export const report: Translation<typeof en> = {
     calculatedOn: 'Calculado com o Solalvo em {{date}}',
   },
   source: {
-    method: 'Método: {{source}}. {{evidence}}',
-    cropTargets:
-      'Metas da cultura ({{targets}}): Quadro 8.1 da 5ª Aproximação (CFSEMG, 1999), conforme transcrições.',
-    classes:
-      'Classes de fertilidade: {{sources}}. Não são específicas da cultura; transcrições independentes coincidem.',
+    method: 'Método: {{source}}.',
+    cropTargets: 'Metas da cultura ({{targets}}): Quadro 8.1 da 5ª Aproximação (CFSEMG, 1999).',
+    maxV: 'V máxima: limite de referência de Pauletti & Motta (2019).',
+    classes: 'Classes de fertilidade, não específicas da cultura: {{sources}}.',
+    evidence: {
+      confirmed:
+        'O Solalvo obtém tabelas e coeficientes de fontes secundárias; para este método, duas ou mais coincidem.',
+      singleSource:
+        'O Solalvo obtém tabelas e coeficientes de fontes secundárias; este método depende de uma única.',
+    },
   },
 };

@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Text } from '../../components/Text';
+import { SPACING } from '../../components/theme/metrics';
+import { FIELD_DEFS, MODE_FIELDS } from '../../services/quantity/quantityFields';
+import { fitsOnlyInUnit, validateField } from '../../services/quantity/quantityForm';
+import { useLocale } from '../../utils/i18n/useLocale';
+import type { QuantityFormState } from './useQuantityForm';
+
+/** Says why there is no dose yet. The switch to cm is here, where the keyboard cannot cover it. */
+export function SizePrompt({ state: { form, selectUnit } }: { state: QuantityFormState }) {
+  const { t } = useLocale();
+  const sizeFields = MODE_FIELDS[form.mode].filter((field) => !FIELD_DEFS[field].isOptional);
+  const hasInvalidSize = sizeFields.some(
+    (field) => validateField(form, field).status === 'invalid',
+  );
+  return (
+    <View style={styles.row}>
+      <View style={styles.prompt}>
+        <Text variant="caption" color="textSecondaryOnInverse">
+          {t('quantity.dose')}
+        </Text>
+        <Text variant="bodyStrong" color="textOnInverse">
+          {t(hasInvalidSize ? 'quantity.correctSizes' : `quantity.sizePrompt.${form.mode}`)}
+        </Text>
+      </View>
+      {sizeFields.some((field) => fitsOnlyInUnit(form, field, 'cm')) && (
+        <Button
+          variant="secondary"
+          label={t('quantity.readAsCm')}
+          onPress={() => selectUnit('length', 'cm')}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  prompt: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
+});
