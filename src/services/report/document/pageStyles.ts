@@ -182,11 +182,15 @@ export const PAGE_STYLES = html`<style>
   }
   .step {
     display: grid;
-    grid-template-columns: 22% 1.08fr 1fr 15.5%;
+    grid-template-columns: 21% 1.1fr 1fr 15.5%;
+    align-items: baseline;
     column-gap: 0.7em;
     padding: 0.3em 0;
     border-top: 1px solid var(--rule);
     font-size: 0.95em;
+  }
+  .step-formula {
+    font-size: 0.9em;
   }
   .step-result {
     text-align: right;
