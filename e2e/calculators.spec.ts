@@ -86,7 +86,22 @@ test('acceptance 11: each gypsum method gives a need, and quantity is coming soo
   };
   for (const [name, expectedNeed] of Object.entries(expectedNeeds)) {
     await page.getByRole('radio', { name }).click();
-    await expect(page.getByTestId('gypsum-result')).toContainText(`${name}${expectedNeed}t/ha`);
+    await expect(page.getByTestId('gypsum-result')).toContainText(`${name}${expectedNeed} t/ha`);
   }
   await expect(page.getByRole('button', { name: 'Quantity — coming soon' })).toBeDisabled();
+});
+
+test('"Use as target" brings V2 into view in a scrolled Calculate tab', async ({ page, app }) => {
+  await app.open({ samples: [buildSample()] });
+  const targetField = page.getByRole('textbox', { name: 'Target V2' });
+  await page.getByRole('tab', { name: 'Calculate' }).click();
+  await page.getByRole('radio', { name: /^Ca\/Mg balance/ }).click();
+  await page.getByRole('button', { name: /^About this method/ }).scrollIntoViewIfNeeded();
+  await expect(targetField).not.toBeInViewport();
+  await page.getByRole('tab', { name: 'Tables' }).click();
+
+  await page.getByRole('button', { name: /^Maize/ }).click();
+  await page.getByRole('button', { name: 'Use as target' }).click();
+
+  await expect(targetField).toBeInViewport();
 });
