@@ -40,7 +40,11 @@ export function UnitSelector<Value extends string>({
 
   const selectedUnit = (
     <View aria-hidden={hasChoice} style={styles.selectedUnit}>
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="caption"
+        color={hasChoice ? 'textPrimary' : 'textSecondary'}
+        maxFontSizeMultiplier={1.5}
+      >
         {selectedLabel}
       </Text>
       {hasChoice && <Icon icon={ChevronDown} size={14} color="textSecondary" />}

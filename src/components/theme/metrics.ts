@@ -18,3 +18,6 @@ export const PAGE_CONTENT_STYLE = {
   paddingBottom: SPACING.xl,
   gap: SPACING.md,
 } as const;
+
+/** A long list renders the visible screenful, one above it and one below. */
+export const LIST_WINDOW_SIZE = 3;

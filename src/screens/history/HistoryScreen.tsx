@@ -6,7 +6,7 @@ import { LoadErrorState } from '../../components/LoadErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { PAGE_CONTENT_STYLE } from '../../components/theme/metrics';
+import { LIST_WINDOW_SIZE, PAGE_CONTENT_STYLE } from '../../components/theme/metrics';
 import { useSample } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
@@ -35,6 +35,8 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
         <FlatList
           testID="history-list"
           data={entries}
+          initialNumToRender={7}
+          windowSize={LIST_WINDOW_SIZE}
           keyExtractor={(entry) => entry.recommendation.id}
           renderItem={({ item }) => (
             <Card isFlush>

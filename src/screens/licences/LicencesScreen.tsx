@@ -7,7 +7,7 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { Text } from '../../components/Text';
-import { PAGE_CONTENT_STYLE, SPACING } from '../../components/theme/metrics';
+import { LIST_WINDOW_SIZE, PAGE_CONTENT_STYLE, SPACING } from '../../components/theme/metrics';
 import { useLocale } from '../../utils/i18n/useLocale';
 // `npm run licences` writes this file.
 import licences from './licences.json';
@@ -21,6 +21,8 @@ export function LicencesScreen() {
     <Screen header={<ScreenHeader title={t('about.licences.title')} />} isScrollable={false}>
       <FlatList
         data={licences}
+        initialNumToRender={11}
+        windowSize={LIST_WINDOW_SIZE}
         keyExtractor={({ name }) => name}
         contentContainerStyle={LIST_STYLE}
         ListHeaderComponent={

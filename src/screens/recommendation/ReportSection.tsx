@@ -25,6 +25,7 @@ export function ReportSection({ reports }: { reports: readonly ReportSummary[] }
               <ListRow
                 icon={FileCheck}
                 title={customerName}
+                numberOfLines={2}
                 subtitle={`PDF · ${formatTimestamp(createdAt)} · ${technicianName}`}
                 onPress={() => navigation.navigate('ReportPreview', { reportId: id })}
               />

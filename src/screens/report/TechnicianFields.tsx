@@ -20,6 +20,7 @@ export function TechnicianFields({ form }: { form: ReportFormState }) {
         {...form.getFieldProps('technicianReg')}
         autoCapitalize="characters"
         placeholder={t('report.form.registrationPlaceholder')}
+        hint={t('common.optional')}
       />
       <SignatureField
         input={form.signature}

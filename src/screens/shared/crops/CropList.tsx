@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
-import { PAGE_CONTENT_STYLE } from '../../../components/theme/metrics';
+import { LIST_WINDOW_SIZE, PAGE_CONTENT_STYLE } from '../../../components/theme/metrics';
 import { CROPS_BY_GROUP, type Crop } from '../../../services/crops/crops';
 import { useLocale } from '../../../utils/i18n/useLocale';
 import { CropGroupTitle } from './CropGroupTitle';
@@ -28,7 +28,7 @@ export const CropList = memo(function CropList({ header, onSelect }: CropListPro
       {...CROP_SCROLL_PROPS}
       sections={SECTIONS}
       initialNumToRender={12}
-      windowSize={3}
+      windowSize={LIST_WINDOW_SIZE}
       stickySectionHeadersEnabled
       ListHeaderComponent={header}
       renderSectionHeader={({ section }) => (

@@ -32,7 +32,7 @@ export const report = {
       customerName: 'Enter the customer’s name.',
       technicianName: 'Enter the technician’s name.',
     },
-    registrationPlaceholder: 'CREA or CFTA, optional',
+    registrationPlaceholder: 'CREA or CFTA',
     signatureHint: {
       optional: 'Optional. Without it, the PDF has a blank line to sign by hand.',
       saved: 'This is the signature saved in Settings. Clear it to draw another.',

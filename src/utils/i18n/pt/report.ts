@@ -35,7 +35,7 @@ export const report: Translation<typeof en> = {
       customerName: 'Informe o nome do cliente.',
       technicianName: 'Informe o nome do responsável técnico.',
     },
-    registrationPlaceholder: 'CREA ou CFTA, opcional',
+    registrationPlaceholder: 'CREA ou CFTA',
     signatureHint: {
       optional: 'Opcional. Sem ela, o PDF traz uma linha em branco para assinar à mão.',
       saved: 'Esta é a assinatura salva em Ajustes. Limpe-a para desenhar outra.',
