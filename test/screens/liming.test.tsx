@@ -227,3 +227,14 @@ describe('a need of 0', () => {
     expect(screen.getByLabelText('Target V2')).toHaveDisplayValue('20');
   });
 });
+
+test('keeps the steps open while the PRNT is retyped', async () => {
+  await openLiming();
+  fillField('Target V2', '60');
+  await pressButton('Show calculation');
+
+  fillField('PRNT', '');
+  fillField('PRNT', '85');
+
+  expect(screen.getByText('Sum of bases')).toBeOnTheScreen();
+});

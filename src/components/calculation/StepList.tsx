@@ -10,16 +10,23 @@ import { StepRow } from './StepRow';
 
 interface StepsToggleProps {
   isExpanded: boolean;
+  isDisabled: boolean;
   onChange(isExpanded: boolean): void;
 }
 
-const StepsToggle = memo(function StepsToggle({ isExpanded, onChange }: StepsToggleProps) {
+const StepsToggle = memo(function StepsToggle({
+  isExpanded,
+  isDisabled,
+  onChange,
+}: StepsToggleProps) {
   const { t } = useLocale();
   return (
     <ListRow
       icon={Sigma}
       title={t(isExpanded ? 'calculation.hideSteps' : 'calculation.showSteps')}
+      subtitle={isDisabled ? t('calculation.noSteps') : undefined}
       isExpanded={isExpanded}
+      isDisabled={isDisabled}
       onPress={() => onChange(!isExpanded)}
     />
   );
@@ -31,7 +38,11 @@ export function StepList({ steps }: { steps: readonly CalcStep[] }) {
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <Card isFlush>
-      <StepsToggle isExpanded={isExpanded} onChange={setIsExpanded} />
+      <StepsToggle
+        isExpanded={isExpanded}
+        isDisabled={steps.length === 0}
+        onChange={setIsExpanded}
+      />
       {isExpanded &&
         formatSteps(steps, locale).map((step) => <StepRow key={step.formula} {...step} />)}
     </Card>

@@ -46,7 +46,7 @@ function LimingContent({ sample }: { sample: Sample }) {
         getNote={getLayerNote}
         onSelect={setMethod}
       />
-      {calculation && <StepList steps={calculation.need.calcSteps} />}
+      <StepList steps={calculation?.need.calcSteps ?? []} />
       <MethodInfoRow methodId={methodId} />
     </>
   );

@@ -35,19 +35,14 @@ interface MethodRowProps {
   onSelect(methodId: MethodId): void;
 }
 
-function NeedBar({ text, length }: { text: string; length: number }) {
+const NeedBar = memo(function NeedBar({ lengthPct }: { lengthPct: number }) {
   const styles = useStyles();
   return (
-    <View style={styles.need}>
-      <Text variant="value" style={styles.needText}>
-        {text}
-      </Text>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${100 * length}%` }]} />
-      </View>
+    <View style={styles.track}>
+      <View style={[styles.bar, { width: `${lengthPct}%` }]} />
     </View>
   );
-}
+});
 
 function FaultLine({ message }: { message: string }) {
   const styles = useStyles();
@@ -125,13 +120,23 @@ export const MethodRow = memo(function MethodRow({
         fault={hasFault ? blockerTitle : undefined}
         isSelected={isSelected}
       />
-      {need && <NeedBar text={need.text} length={barLength} />}
+      {!hasFault && setupLabel === undefined && (
+        <View style={styles.need}>
+          <Text
+            variant="value"
+            color={need ? 'textPrimary' : 'textSecondary'}
+            style={styles.needText}
+          >
+            {need?.text ?? '–'}
+          </Text>
+          <NeedBar lengthPct={Math.round(100 * barLength)} />
+        </View>
+      )}
       {setupLabel !== undefined && (
         <View style={styles.setup}>
           <Chip label={setupLabel} />
         </View>
       )}
-      {!need && !hasFault && setupLabel === undefined && <Text color="textSecondary">–</Text>}
     </Touchable>
   );
 });

@@ -11,7 +11,7 @@ import { CROP_SCROLL_PROPS } from './CropList';
 import { CropRow } from './CropRow';
 
 /** A screenful. One letter matches most of the table, and rendering it all would miss the frame. */
-const MAX_MATCH_COUNT = 7;
+const MAX_MATCH_COUNT = 6;
 
 interface CropMatchesProps {
   query: string;

@@ -3,6 +3,7 @@ export const calculation = {
   gypsumNotRequired: 'Gypsum not required',
   needsWaterPh: 'Needs pH measured in water',
   limestone: 'Limestone {{number}}',
+  noSteps: 'Appears with the result.',
   showSteps: 'Show calculation',
   hideSteps: 'Hide calculation',
   argumentSeparator: ',',

@@ -6,6 +6,7 @@ export const calculation: Translation<typeof en> = {
   gypsumNotRequired: 'Gessagem não necessária',
   needsWaterPh: 'Exige pH medido em água',
   limestone: 'Calcário {{number}}',
+  noSteps: 'Aparece com o resultado.',
   showSteps: 'Ver o cálculo',
   hideSteps: 'Ocultar o cálculo',
   argumentSeparator: ';',
