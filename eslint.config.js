@@ -97,7 +97,10 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['**/*.js', 'e2e/**', 'test/**', 'benchmark/**'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.js', 'e2e/**', 'test/**', 'benchmark/**'],
+    languageOptions: { globals: globals.node },
+  },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { files: ['test/setup.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);
