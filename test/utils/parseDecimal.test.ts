@@ -45,11 +45,19 @@ describe('in a field whose values reach thousands', () => {
     });
   });
 
+  test.each(['1.250.5', '1.25,5', '12 50'])('refuses the broken grouping of %j', (text) => {
+    expect(parseDecimal(text, { reachesThousands: true }).status).toBe('invalid');
+  });
+
   test.each([
     ['0,125', 0.125],
     ['1,25', 1.25],
     ['1,2000', 1.2],
     ['1200,125', 1200.125],
+    ['1.250,5', 1250.5],
+    ['1,250.5', 1250.5],
+    ['1 250', 1250],
+    ['1.000.000', 1_000_000],
   ])('reads %j as %d', (text, value) => {
     expect(parseDecimal(text, { reachesThousands: true })).toEqual({ status: 'valid', value });
   });
