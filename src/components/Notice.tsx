@@ -16,6 +16,7 @@ const ICONS = { info: Info, success: CircleCheck, warning: TriangleAlert, error:
 interface NoticeProps {
   tone: keyof typeof ICONS;
   title?: string;
+  /** Each line is a paragraph. */
   message: string;
   /** Actions under the message. */
   children?: ReactNode;
@@ -39,9 +40,13 @@ export function Notice({ tone, title, message, children }: NoticeProps) {
             {title}
           </Text>
         )}
-        <Text variant="caption" style={{ color: text }}>
-          {message}
-        </Text>
+        <View style={styles.paragraphs}>
+          {message.split('\n').map((paragraph) => (
+            <Text key={paragraph} variant="caption" style={{ color: text }}>
+              {paragraph}
+            </Text>
+          ))}
+        </View>
         {children}
       </View>
     </View>
@@ -56,4 +61,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
   },
   content: { flex: 1, gap: 2 },
+  paragraphs: { gap: SPACING.sm },
 });

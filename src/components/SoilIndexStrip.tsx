@@ -31,7 +31,7 @@ const IndexLabel = memo(function IndexLabel({
   const symbol = t(index === 'cecPh7' ? 'soil.cec' : `soil.symbol.${index}`);
   return (
     <Text variant="small" color="textSecondaryOnInverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {unit === '%' ? symbol : `${symbol} · ${unit.replace('/dm³', '')}`}
+      {unit === '%' ? symbol : `${symbol} ${unit.replace('/dm³', '')}`}
     </Text>
   );
 });

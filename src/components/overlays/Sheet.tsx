@@ -61,6 +61,9 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: RADII.resultCard,
     borderTopRightRadius: RADII.resultCard,
+    // In the dark theme the scrim alone does not show where the sheet begins.
+    borderTopWidth: 1,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
   header: {

@@ -37,6 +37,6 @@ export function SizePrompt({ state: { form, selectUnit } }: { state: QuantityFor
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   prompt: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
 });

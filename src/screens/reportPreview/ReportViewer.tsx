@@ -95,7 +95,7 @@ export function ReportViewer({ report, recommendation: { kind, sampleId } }: Rep
 }
 
 const useStyles = createStyles((colors) => ({
-  column: { ...COLUMN_STYLE, flex: 1, paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs },
+  column: { ...COLUMN_STYLE, flex: 1, paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm },
   page: {
     flex: 1,
     overflow: 'hidden',

@@ -14,13 +14,10 @@ function getMessageKey({ readings }: UnitReview) {
 }
 
 function formatCauses({ mismatches }: UnitReview, { t }: Locale): string {
-  const bullet = mismatches.length > 1 ? '• ' : '';
   return mismatches
     .map(({ layer, cause }) => {
       const text = t(`editor.mismatch.cause.${cause}`);
-      return (
-        bullet + (layer === 'subsoil' ? t('editor.mismatch.inSubsoil', { cause: text }) : text)
-      );
+      return layer === 'subsoil' ? t('editor.mismatch.inSubsoil', { cause: text }) : text;
     })
     .join('\n');
 }

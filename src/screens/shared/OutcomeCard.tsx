@@ -23,14 +23,14 @@ function ShareList({ shares }: Pick<Figure, 'shares'>) {
 function QuantityRow({ label, value, shares }: Figure) {
   const styles = useStyles();
   return (
-    <View style={styles.row}>
-      <View style={styles.labels}>
-        <Text variant="caption" color="textSecondaryOnInverse">
+    <View style={styles.quantity}>
+      <View style={styles.row}>
+        <Text variant="caption" color="textSecondaryOnInverse" style={styles.label}>
           {label}
         </Text>
-        <ShareList shares={shares} />
+        <ResultValue {...value} variant="title" color="accent" />
       </View>
-      <ResultValue {...value} variant="title" color="accent" />
+      <ShareList shares={shares} />
     </View>
   );
 }
@@ -70,16 +70,13 @@ export const OutcomeCard = memo(function OutcomeCard({
 });
 
 const useStyles = createStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
+  quantity: {
     marginTop: SPACING.xs,
     paddingTop: SPACING.sm,
     borderTopWidth: 1,
     borderTopColor: colors.trackOnInverse,
   },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
   verdict: { alignItems: 'flex-start' },
-  labels: { flexGrow: 1, flexBasis: '50%' },
+  label: { flexGrow: 1, flexBasis: '50%' },
 }));

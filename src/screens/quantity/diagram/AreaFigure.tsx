@@ -19,6 +19,8 @@ const SEEDLING_PATH =
 const SEEDLING_OFFSETS = [33, 12];
 const DEPTH_LINE_X = 6;
 const PLACEHOLDER_DEPTH_CM = 20;
+/** Joined bands have no edges to measure between, so the coverage line spans the field. */
+const FULL_COVERAGE_LINE = { x: -120, length: 240 };
 
 /** A field limed in bands, which join at full coverage. */
 export function AreaFigure({ values }: FigureProps) {
@@ -26,6 +28,8 @@ export function AreaFigure({ values }: FigureProps) {
   const { depthCm = PLACEHOLDER_DEPTH_CM, coveragePct = 100 } = values;
   const depth = (MAX_CUT_DEPTH * depthCm) / FIELD_DEFS.depthCm.rule.max;
   const bandWidth = (BAND_SPACING * coveragePct) / 100;
+  const coverageLine =
+    coveragePct === 100 ? FULL_COVERAGE_LINE : { x: -BAND_SPACING, length: bandWidth };
   const coverageLineY = SURFACE_Y + depth + 16;
   const drawBands = (farSide: string) =>
     BAND_STARTS.map((x) => `M${x} ${SURFACE_Y}h${bandWidth}${farSide}h${-bandWidth}Z`).join('');
@@ -40,7 +44,7 @@ export function AreaFigure({ values }: FigureProps) {
       <Path d={drawBands(`l${GROUND_DEPTH} ${-GROUND_DEPTH}`)} fill={colors.limestoneShade} />
       <Path d={drawBands(`v${depth}`)} fill={LIMED_SOIL_FILL} />
       <Path d={seedlings.join('')} fill={colors.ratings.good.bar} />
-      <DimensionLine x={-BAND_SPACING} y={coverageLineY} length={bandWidth} direction="right" />
+      <DimensionLine {...coverageLine} y={coverageLineY} direction="right" />
       <SizeLabel
         field="coveragePct"
         value={values.coveragePct}

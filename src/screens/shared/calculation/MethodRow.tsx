@@ -112,7 +112,7 @@ export const MethodRow = memo(function MethodRow({
       aria-checked={isSelected}
       aria-label={`${name}: ${need ? joinValueAndUnit(need) : blockerTitle}. ${details}`}
       onPress={() => onSelect(methodId)}
-      style={styles.row}
+      style={[styles.row, hasFault && styles.rowWithFault]}
     >
       <MethodLabel
         name={name}
@@ -149,6 +149,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
   },
+  rowWithFault: { paddingVertical: SPACING.sm },
   content: { flex: 1 },
   need: { minWidth: 56, gap: 2 },
   needText: { textAlign: 'right' },

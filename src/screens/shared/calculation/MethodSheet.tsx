@@ -39,7 +39,10 @@ export function MethodSheet({ methodId, onClose }: { methodId: MethodId; onClose
         ))}
       </View>
       {info.criteria.length > 0 && (
-        <Topic title={t('gypsum.criteria.rule')} lines={info.criteria} />
+        <Topic
+          title={t('gypsum.criteria.title')}
+          lines={[`${t('gypsum.criteria.rule')}:`, ...info.criteria]}
+        />
       )}
       <Topic title={t('calculator.info.scope')} lines={[info.scope]} />
       <Topic title={t('calculator.info.source')} lines={[info.source]} />

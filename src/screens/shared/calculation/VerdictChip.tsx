@@ -19,6 +19,6 @@ export function VerdictChip({ calculation }: { calculation: Calculation }) {
     case 'notIndicated':
       return <Chip rating="good" icon={Check} label={t('calculation.gypsumNotRequired')} />;
     case 'notAssessed':
-      return <Chip icon={CircleDashed} label={t('gypsum.notAssessed')} />;
+      return <Chip rating="fair" icon={CircleDashed} label={t('gypsum.notAssessed')} />;
   }
 }

@@ -50,5 +50,10 @@ export function CropBrowser({ header, onSelect }: CropListProps) {
 const styles = StyleSheet.create({
   table: { flex: 1 },
   hidden: { display: 'none' },
-  search: { ...COLUMN_STYLE, paddingHorizontal: PAGE_MARGIN, paddingVertical: SPACING.xs },
+  search: {
+    ...COLUMN_STYLE,
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
 });

@@ -91,7 +91,8 @@ export const PAGE_STYLES = html`<style>
   .facts small {
     display: block;
   }
-  .identification .facts > div {
+  .identification .facts > div,
+  .parameters .facts > div {
     flex-grow: 1;
   }
   .identification dd {
@@ -127,6 +128,9 @@ export const PAGE_STYLES = html`<style>
     margin-top: 0.6em;
     padding-top: 0.7em;
     border-top: 1px solid var(--rule);
+  }
+  .criteria {
+    margin-top: 0.6em;
   }
   .criteria li {
     display: grid;

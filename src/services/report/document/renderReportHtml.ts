@@ -52,7 +52,7 @@ export function renderReportHtml(
           <div class="findings">
             ${renderIdentification(details, recommendation, locale)}
             ${renderOutcome(outcome, locale)} ${renderWarnings(warnings, locale)}
-            <section class="unbroken">
+            <section class="parameters unbroken">
               ${renderFacts(formatParameters(recommendation, locale))}
             </section>
             ${renderAnalysis(recommendation, locale)} ${renderCalculation(recommendation, locale)}

@@ -46,9 +46,9 @@ export const fertigram: Translation<typeof en> = {
   missing: {
     notMeasured: 'Não consta nesta análise',
     derived: 'O cálculo depende de {{inputs}}',
-    pHMethod: 'A classe depende do método do pH',
-    pExtractor: 'A classe depende do extrator',
-    clayOrRemainingP: 'A classe depende de argila ou P-rem',
+    pHMethod: 'A classe exige o método do pH',
+    pExtractor: 'A classe exige o extrator',
+    clayOrRemainingP: 'A classe exige argila ou P-rem',
   },
   table: {
     general: 'Classes gerais\n{{source}}',

@@ -11,13 +11,13 @@ export const gypsum: Translation<typeof en> = {
   notIndicatedNote: 'não indicada',
   estimateNotice:
     'Só a camada de 20–40 cm diz se o gesso deve ser aplicado. Sem ela, estas doses são estimativas.',
-  addSubsoil: 'Informar valores do subsolo',
+  addSubsoil: 'Informar subsolo',
   missingSubsoilInputs: 'Falta informar {{inputs}} no subsolo',
   cropCycle: { label: 'Ciclo da cultura', annual: 'Anual', perennial: 'Perene' },
   cropCycleNote: { annual: 'cultura anual', perennial: 'cultura perene' },
   criteria: {
     title: 'Critérios do subsolo',
-    rule: 'Indicada se algum destes ocorrer em 20–40 cm',
+    rule: 'Indicada se algum ocorrer em 20–40 cm',
     measured: 'Medido: {{value}}',
   },
   quantityComingSoon: 'Quantidade — em breve',

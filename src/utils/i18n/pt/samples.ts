@@ -45,10 +45,10 @@ export const samples: Translation<typeof en> = {
   },
   analysis: {
     title: 'Análise',
-    texture: 'Tipo de solo',
+    texture: 'Textura',
     emptyTitle: 'Informar os resultados',
     emptyMessage: 'Esta amostra ainda não tem valores.',
-    subsoilMessage: 'Opcional. Indicam se a gessagem é necessária.',
+    subsoilMessage: 'Opcional. Indica se a gessagem é necessária.',
   },
   history: {
     title: 'Recomendações',
