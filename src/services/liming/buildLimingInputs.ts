@@ -51,9 +51,12 @@ function buildParameters({ methodId, layerDepthCm }: LimingForm, validations: Li
  * Returns what the form's method calculates with, and nothing that it does not use. An invalid
  * field is left out, so the method reports it as missing instead of using another value.
  */
-export function buildLimingInputs(form: LimingForm, sample: Sample): LimingCalculation['inputs'] {
+export function buildLimingInputs(
+  form: LimingForm,
+  sample: Sample,
+  validations = validateLimingForm(form),
+): LimingCalculation['inputs'] {
   const { methodId, cropId } = form;
-  const validations = validateLimingForm(form);
   const { targetFields } = LIMING_METHOD_DEFS[methodId];
   return {
     sample,
@@ -64,6 +67,8 @@ export function buildLimingInputs(form: LimingForm, sample: Sample): LimingCalcu
       ...buildParameters(form, validations),
     },
     cropId,
-    manualTargets: findManualTargets(form).filter((field) => targetFields.includes(field)),
+    manualTargets: findManualTargets(form, validations).filter((field) =>
+      targetFields.includes(field),
+    ),
   };
 }

@@ -104,9 +104,11 @@ export function selectCrop(form: LimingForm, cropId: string | undefined): Liming
 }
 
 /** The targets that do not hold the crop table's value. Without a crop, that is all of them. */
-export function findManualTargets(form: LimingForm): TargetField[] {
+export function findManualTargets(
+  form: LimingForm,
+  validations = validateLimingForm(form),
+): TargetField[] {
   const crop = findCrop(form.cropId);
-  const validations = validateLimingForm(form);
   return TARGET_FIELDS.filter(
     (field) => !crop || getValidValue(validations[field]) !== crop[field],
   );
