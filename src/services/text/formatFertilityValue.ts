@@ -3,8 +3,8 @@ import { removeFloatNoise, roundToSignificantDigits } from '../../utils/roundNum
 import type { Classification, ClassifiedValue } from '../fertility/classifyFertility';
 import { findClassIndex, type ClassTable } from '../fertility/classTables';
 import { isDerivedAttribute, type FertilityAttribute } from '../fertility/fertilityAttribute';
-import { convertUnit } from '../soil/convertUnit';
-import { CANONICAL_UNITS, type UnitPrefs } from '../soil/units';
+import { convertFromCanonical } from '../soil/convertUnit';
+import type { UnitPrefs } from '../soil/units';
 import {
   CONVERTED_DIGIT_COUNT,
   formatMeasurement,
@@ -17,8 +17,7 @@ const MAX_DIGIT_COUNT = 12;
 
 function convertForDisplay(attribute: FertilityAttribute, value: number, unitPrefs: UnitPrefs) {
   if (attribute === 'pH' || isDerivedAttribute(attribute)) return value;
-  const units = { fromUnit: CANONICAL_UNITS[attribute], toUnit: unitPrefs[attribute] };
-  return removeFloatNoise(convertUnit({ attribute, value, ...units }));
+  return removeFloatNoise(convertFromCanonical(attribute, value, unitPrefs[attribute]));
 }
 
 /**

@@ -2,8 +2,8 @@ import type { Locale } from '../../utils/i18n/locale';
 import { removeFloatNoise, roundToSignificantDigits } from '../../utils/roundNumber';
 import type { SoilAttribute } from '../soil/analysis';
 import type { SoilIndex } from '../soil/calculateSoilIndices';
-import { convertUnit } from '../soil/convertUnit';
-import { CANONICAL_UNITS, getUnitLabel, getUnitSystem, type UnitPrefs } from '../soil/units';
+import { convertFromCanonical } from '../soil/convertUnit';
+import { getUnitLabel, getUnitSystem, type UnitPrefs } from '../soil/units';
 
 /** A number and its unit label, kept apart because the unit is set in smaller type. */
 export interface FormattedValue {
@@ -30,8 +30,7 @@ export function formatMeasurement(
 ): FormattedValue {
   if (attribute === 'pH') return { text: formatNumber(value), unit: '' };
   const toUnit = unitPrefs[attribute];
-  const fromUnit = CANONICAL_UNITS[attribute];
-  const displayValue = removeFloatNoise(convertUnit({ attribute, value, fromUnit, toUnit }));
+  const displayValue = removeFloatNoise(convertFromCanonical(attribute, value, toUnit));
 
   return {
     text: formatNumber(roundMeasurement(displayValue)),
@@ -50,7 +49,7 @@ export function formatSoilIndex(
     return { text: formatFixed(value, 1), unit: '%' };
   }
   const toUnit = getUnitSystem(unitPrefs);
-  const displayValue = convertUnit({ attribute: 'HAl', value, fromUnit: 'cmolc/dm3', toUnit });
+  const displayValue = convertFromCanonical('HAl', value, toUnit);
   return { text: formatFixed(displayValue, 2), unit: getUnitLabel(toUnit) };
 }
 
