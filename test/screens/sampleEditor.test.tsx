@@ -36,7 +36,7 @@ test('converts a value in place when its unit changes', async () => {
   expect(screen.getByLabelText('Calcium')).toHaveDisplayValue('25');
 });
 
-test('asks what to do with typed numbers when all units change', async () => {
+test('"Keep the numbers" saves the typed numbers in the new unit system', async () => {
   const services = await openNewSample();
   fillField('Calcium', '21');
 
@@ -45,6 +45,27 @@ test('asks what to do with typed numbers when all units change', async () => {
   await pressButton('Save');
 
   expect((await waitForSavedSample(services)).analysis).toEqual({ Ca: 2.1 });
+});
+
+test('"Convert them" shows the typed values in the new unit system', async () => {
+  await openNewSample();
+  fillField('Calcium', '2,5');
+
+  await pressRadio('mmolc/dm³');
+  await pressButton('Convert them');
+
+  expect(screen.getByLabelText('Calcium')).toHaveDisplayValue('25');
+});
+
+test('pressing the selected unit system opens no dialog', async () => {
+  await openNewSample();
+  fillField('Calcium', '2,5');
+  await pressRadio('mmolc/dm³');
+  await pressButton('Convert them');
+
+  await pressRadio('mmolc/dm³');
+
+  expect(screen.queryByRole('button', { name: 'Keep the numbers' })).toBeNull();
 });
 
 test('saves the corrected values of a unit mismatch in one tap', async () => {
@@ -173,6 +194,17 @@ test('restores the draft on the next start', async () => {
   await renderApp({ services });
 
   expect(screen.getByLabelText('Calcium')).toHaveDisplayValue('2,5x');
+});
+
+test('restores a draft in which a field was emptied', async () => {
+  const services = await openNewSample();
+  fillField('Aluminium', '1');
+  fillField('Aluminium', '');
+  screen.unmount();
+
+  await renderApp({ services });
+
+  expect(screen.getByLabelText('Aluminium')).toHaveDisplayValue('');
 });
 
 test.each([[['Save']], [['Cancel', 'Discard']]])(

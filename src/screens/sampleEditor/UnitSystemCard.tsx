@@ -76,6 +76,7 @@ export function UnitSystemCard() {
   }
 
   function selectSystem(unitSystem: UnitSystem): void {
+    if (unitSystem === currentSystem) return;
     const { form } = store.getState();
     const preset = UNIT_PRESETS[unitSystem];
     if (findFieldsInOtherUnits(form, preset).length > 0) setPendingSystem(unitSystem);

@@ -16,7 +16,8 @@ const entrySchema = z.object({
 });
 export type Entry = z.infer<typeof entrySchema>;
 
-const layerEntriesSchema = z.partialRecord(z.enum(SOIL_ATTRIBUTES), entrySchema);
+/** The entry of an emptied field is `undefined`. */
+const layerEntriesSchema = z.partialRecord(z.enum(SOIL_ATTRIBUTES), entrySchema.optional());
 export type LayerEntries = z.infer<typeof layerEntriesSchema>;
 
 const sampleFormSchema = z.object({
