@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { LIGHT_COLORS } from '../../src/components/theme/colors';
 import { ACID_ANALYSIS, buildSample } from '../fixtures/samples';
 import { fillField, pressButton, pressRadio, renderApp } from '../renderApp';
 
@@ -66,6 +67,14 @@ test('warns when the dose takes V past the maximum', async () => {
   expect(screen.getByText(/above the maximum of 90%\. Review the target/)).toBeOnTheScreen();
 });
 
+test('does not colour a V that rounds to the maximum as an excess', async () => {
+  await openLiming();
+
+  fillField('Target V2', '90,04');
+
+  expect(getResult().getByText('90.0%')).toHaveStyle({ color: LIGHT_COLORS.positiveOnInverse });
+});
+
 test("restores the crop's target after an edit", async () => {
   await openLiming();
   await chooseCrop(/^Maize/);
@@ -76,13 +85,20 @@ test("restores the crop's target after an edit", async () => {
   expect(screen.getByLabelText('Target V2')).toHaveDisplayValue('50');
 });
 
-test('replaces the result with the limit when PRNT becomes invalid', async () => {
+test('asks for a correction in place of the result when PRNT becomes invalid', async () => {
   await openLiming();
   fillField('Target V2', '60');
 
   fillField('PRNT', '850');
 
   expect(getResult().getByText('Correct PRNT')).toBeOnTheScreen();
+});
+
+test('shows the range of PRNT beside an invalid value', async () => {
+  await openLiming();
+
+  fillField('PRNT', '850');
+
   expect(await screen.findByText('Enter a value between 1 and 150.')).toBeOnTheScreen();
 });
 

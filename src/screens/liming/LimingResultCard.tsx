@@ -41,6 +41,7 @@ export function LimingResultCard({ sample, form, outcome }: LimingResultCardProp
           currentV={currentV}
           projectedV={need?.needTha === 0 ? undefined : need?.projectedV}
           maxV={need?.maxV ?? crop?.maxV}
+          exceedsMaxV={need?.warnings.some(({ code }) => code === 'exceedsMaxV') ?? false}
         />
       )}
     </ResultCard>

@@ -5,13 +5,13 @@ import { Text } from '../../components/Text';
 import type { ColorName } from '../../components/theme/colors';
 import { createStyles } from '../../components/theme/createStyles';
 import { RADII, SPACING } from '../../components/theme/metrics';
-import { exceedsLimit } from '../../services/calculation/thresholds';
 import { useLocale } from '../../utils/i18n/useLocale';
 
 interface SaturationGaugeProps {
   currentV: number;
   projectedV: number | undefined;
   maxV: number | undefined;
+  exceedsMaxV: boolean;
 }
 
 interface ReadingProps {
@@ -30,20 +30,19 @@ const Reading = memo(function Reading({ label, value, color }: ReadingProps) {
 });
 
 /** Base saturation now, after liming and at its maximum, on a track from 0 to 100 %. */
-export function SaturationGauge({ currentV, projectedV, maxV }: SaturationGaugeProps) {
+export function SaturationGauge({ currentV, projectedV, maxV, exceedsMaxV }: SaturationGaugeProps) {
   const { t, formatFixed, formatNumber } = useLocale();
   const styles = useStyles();
-  const exceedsMaxV =
-    projectedV !== undefined && maxV !== undefined && exceedsLimit(projectedV, maxV);
+  const projectedPct = projectedV ?? 0;
   return (
     <>
       <View aria-hidden style={styles.track}>
-        {exceedsMaxV && <View style={[styles.bar, styles.excess, { width: `${projectedV}%` }]} />}
+        {exceedsMaxV && <View style={[styles.bar, styles.excess, { width: `${projectedPct}%` }]} />}
         <View
           style={[
             styles.bar,
             styles.projected,
-            { width: `${exceedsMaxV ? maxV : (projectedV ?? 0)}%` },
+            { width: `${Math.min(projectedPct, maxV ?? 100)}%` },
           ]}
         />
         <View style={[styles.bar, styles.current, { width: `${currentV}%` }]} />
