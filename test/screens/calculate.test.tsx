@@ -1,7 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildLimingRecommendation } from '../fixtures/history';
 import { buildSample } from '../fixtures/samples';
 import { fillField, openTab, pressButton, pressRadio, renderApp } from '../renderApp';
+import { generateReport, HISTORY_ROW_NAME } from './reportFlow';
 
 const NEWER_SAMPLE = buildSample();
 const OLDER_SAMPLE = buildSample({
@@ -32,6 +34,23 @@ test('changes to the sample chosen in the sheet', async () => {
   await pressRadio(/^Pivô 2/);
 
   expect(getSampleSelector()).toHaveTextContent(/Pivô 2/);
+});
+
+test('"Go to sample" does not show the history of the sample that was open before', async () => {
+  const recommendations = [buildLimingRecommendation(OLDER_SAMPLE)];
+  const { repository } = await renderApp({ samples, recommendations });
+  await pressButton(/Pivô 2/);
+  await screen.findByRole('button', { name: HISTORY_ROW_NAME });
+  await openTab('Calculate');
+  fillField('Target V2', '10');
+  await pressButton('Save recommendation');
+  fireEvent.changeText(await screen.findByLabelText('Technician name'), 'Tech B');
+  await generateReport();
+  jest.spyOn(repository, 'listHistory').mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Go to sample');
+
+  expect(screen.queryByRole('button', { name: HISTORY_ROW_NAME })).toBeNull();
 });
 
 test('switches from liming to gypsum', async () => {

@@ -31,6 +31,8 @@ export function SampleDetailScreen({ navigation, route }: ScreenProps<'SampleDet
 
   return (
     <Screen
+      // "Go to sample" reuses this route, whose loaded history belongs to the previous sampleId.
+      key={sampleId}
       header={
         <ScreenHeader isInverse>
           <IconButton
