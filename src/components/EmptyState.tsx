@@ -11,7 +11,7 @@ interface EmptyStateProps {
   message: string;
   /** Replaces the illustration's seedling, for a failure or a search without results. */
   icon?: LucideIcon;
-  /** The action that leads on. */
+  /** Action buttons under `message`. */
   children?: ReactNode;
 }
 

@@ -6,7 +6,7 @@ import { SPACING } from './theme/metrics';
 
 interface SectionProps {
   title: string;
-  /** Stands at the end of the title's line: a unit or a small action. */
+  /** Rendered at the end of the title's line: a unit or a small action. */
   trailing?: ReactNode;
   children: ReactNode;
 }

@@ -1,9 +1,9 @@
 import type { RemovableValue } from '../services/platform/settingsStorage';
 import type { EditorDraft } from '../services/records/editorDraft';
-import { readDisposableValue } from './readDisposableValue';
+import { readOptionalValue } from './readOptionalValue';
 
 export async function createDraftStore(storedDraft: RemovableValue<EditorDraft>) {
-  let currentDraft = await readDisposableValue(storedDraft);
+  let currentDraft = await readOptionalValue(storedDraft);
 
   function setDraft(draft: EditorDraft | undefined): void {
     currentDraft = draft;

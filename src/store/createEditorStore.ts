@@ -23,8 +23,8 @@ interface EditorSession {
   initialForm: SampleForm;
   form: SampleForm;
   isRestored: boolean;
-  /** From then on, what is missing is an error too. */
-  wasSaveRefused: boolean;
+  /** When true, blank required fields are errors. */
+  isSubmitted: boolean;
   /** The code that "Save and add next" saved before this form. */
   previousCode?: string;
 }
@@ -38,16 +38,16 @@ function startSession(sampleId: string, stores: Stores, locale: Locale): EditorS
   const draft = stores.draft.getDraft();
   const isRestored = draft?.sampleId === sampleId;
   const form = isRestored ? draft.form : initialForm;
-  return { sampleId, isNew: !sample, initialForm, form, isRestored, wasSaveRefused: false };
+  return { sampleId, isNew: !sample, initialForm, form, isRestored, isSubmitted: false };
 }
 
 function deriveState(session: EditorSession, locale: Locale) {
-  const { form, initialForm, wasSaveRefused } = session;
+  const { form, initialForm, isSubmitted } = session;
   const layers = { topsoil: parseTopsoil(form), subsoil: parseLayer(form.subsoil) };
   return {
     ...session,
     hasChanges: JSON.stringify(form) !== JSON.stringify(initialForm),
-    errors: wasSaveRefused ? findSaveErrors(form, locale) : findInputErrors(form, locale),
+    errors: isSubmitted ? findSaveErrors(form, locale) : findInputErrors(form, locale),
     layers,
     fertility: classifyFertility(layers.topsoil),
   };
@@ -84,7 +84,7 @@ export function createEditorStore(sampleId: string | undefined, stores: Stores, 
       initialForm: form,
       form,
       isRestored: false,
-      wasSaveRefused: false,
+      isSubmitted: false,
       previousCode: savedForm.code.trim(),
     });
   }
@@ -94,7 +94,7 @@ export function createEditorStore(sampleId: string | undefined, stores: Stores, 
     actions: {
       updateForm,
       startNextSample,
-      showMissingValues: () => updateSession({ wasSaveRefused: true }),
+      showMissingValues: () => updateSession({ isSubmitted: true }),
       clearDraft: () => stores.draft.setDraft(undefined),
     },
   };

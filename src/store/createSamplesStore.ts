@@ -23,7 +23,7 @@ async function readSamplesState(repository: Repository): Promise<SamplesState> {
 }
 
 /** Replaces or adds `sample`, in the order of `Repository.listSamples`. */
-function insertSample(samples: readonly Sample[], sample: Sample): Sample[] {
+function upsertSample(samples: readonly Sample[], sample: Sample): Sample[] {
   const isNew = samples.every(({ id }) => id !== sample.id);
   const nextSamples = isNew
     ? [sample, ...samples]
@@ -45,7 +45,7 @@ export async function createSamplesStore(repository: Repository, fileStorage: Fi
     const currentLiming = await repository.findCurrentLiming(sample);
     await repository.saveSample(sample);
     store.setState(({ samples, currentLimings }) => ({
-      samples: insertSample(samples, sample),
+      samples: upsertSample(samples, sample),
       currentLimings: { ...currentLimings, [sample.id]: currentLiming },
     }));
   }

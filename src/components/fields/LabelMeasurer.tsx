@@ -9,7 +9,7 @@ interface LabelMeasurerProps {
   onMeasure(width: number): void;
 }
 
-/** Measures the widest field label unseen, so that large text wraps fields instead of words. */
+/** Transparent text that measures the widest label, so that large text wraps fields, not words. */
 export const LabelMeasurer = memo(function LabelMeasurer({ text, onMeasure }: LabelMeasurerProps) {
   return (
     <Text

@@ -1,6 +1,6 @@
 import { Field, type FieldProps } from './Field';
 import { InputBox, type InputBoxProps } from './InputBox';
-import { useSettledError } from './useSettledError';
+import { useDebouncedError } from './useDebouncedError';
 
 export type TextFieldProps = FieldProps &
   Omit<InputBoxProps, 'isInvalid'> & {
@@ -17,10 +17,14 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps) {
-  const settledError = useSettledError(error);
+  const debouncedError = useDebouncedError(error);
   return (
-    <Field label={label} hint={hint} error={settledError} style={style}>
-      <InputBox label={accessibilityLabel} isInvalid={settledError !== undefined} {...inputProps} />
+    <Field label={label} hint={hint} error={debouncedError} style={style}>
+      <InputBox
+        label={accessibilityLabel}
+        isInvalid={debouncedError !== undefined}
+        {...inputProps}
+      />
     </Field>
   );
 }

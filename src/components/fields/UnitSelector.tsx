@@ -106,7 +106,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: SPACING.sm,
   },
   wheelItem: { color: colors.textPrimary, fontFamily: FONTS.regular },
-  // The system's dropdown cannot be styled, so it lies unseen over the label and takes the tap.
+  // The system's dropdown cannot be styled, so it is a transparent overlay that receives the tap.
   // Its opacity is above 0 because TalkBack skips fully transparent views.
   dropdown: { ...StyleSheet.absoluteFill, width: '100%', height: '100%', opacity: 0.01 },
 }));

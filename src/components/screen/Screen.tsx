@@ -1,10 +1,6 @@
-import { use, useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles } from '../theme/createStyles';
@@ -26,7 +22,6 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Set it to false when the content is a list, and give the list `PAGE_CONTENT_STYLE`. */
   isScrollable?: boolean;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -37,7 +32,6 @@ export function Screen({
   summary,
   footer,
   isScrollable = true,
-  scrollRef,
   children,
 }: ScreenProps) {
   const styles = useStyles();
@@ -51,7 +45,6 @@ export function Screen({
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          ref={scrollRef}
           bottomOffset={stickyAreaHeight + FOCUSED_FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}

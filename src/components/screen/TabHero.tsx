@@ -9,7 +9,7 @@ import { SoilHero } from './SoilHero';
 
 export interface TabHeroProps {
   title: string;
-  /** Stands at the end of the title, on the inverse surface. */
+  /** Rendered at the end of the title, on the inverse surface. */
   trailing?: ReactNode;
 }
 

@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
+import { InfoRow } from '../../components/InfoRow';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
@@ -12,7 +13,6 @@ import { useLocale } from '../../utils/i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
 import { AppIdentity } from './AppIdentity';
 import { Sources } from './Sources';
-import { Statement } from './Statement';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const { t } = useLocale();
@@ -20,13 +20,13 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
     <Screen header={<ScreenHeader title={t('about.title')} isInverse />} hero={<AppIdentity />}>
       <Section title={t('about.dataSection')}>
         <Card>
-          <Statement
+          <InfoRow
             icon={ShieldCheck}
             title={t('about.privacy.title')}
             message={t('about.privacy.message')}
           />
           <Divider />
-          <Statement
+          <InfoRow
             icon={CloudOff}
             title={t('about.backup.title')}
             message={t('about.backup.message')}

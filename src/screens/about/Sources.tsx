@@ -1,11 +1,11 @@
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
+import { InfoRow } from '../../components/InfoRow';
 import { Section } from '../../components/Section';
 import { GYPSUM_METHOD_IDS } from '../../services/gypsum/gypsumRequest';
 import { LIMING_METHOD_IDS } from '../../services/liming/limingRequest';
 import { formatMethodName, formatMethodSource } from '../../services/text/formatMethod';
 import { useLocale } from '../../utils/i18n/useLocale';
-import { Statement } from './Statement';
 
 const METHOD_GROUPS = [
   { kind: 'liming', methodIds: LIMING_METHOD_IDS },
@@ -28,7 +28,7 @@ export function Sources() {
         <Section key={kind} title={t(`about.sources.${kind}`)}>
           <Card>
             {methodIds.map((methodId) => (
-              <Statement
+              <InfoRow
                 key={methodId}
                 title={formatMethodName(methodId, locale)}
                 message={formatMethodSource(methodId, locale)}
@@ -40,7 +40,7 @@ export function Sources() {
       <Section title={t('about.sources.tables')}>
         <Card>
           {TABLE_SOURCES.map(({ table, source }) => (
-            <Statement key={table} title={t(`about.sources.${table}`)} message={source} />
+            <InfoRow key={table} title={t(`about.sources.${table}`)} message={source} />
           ))}
         </Card>
       </Section>

@@ -14,7 +14,7 @@ export function CalculateScreen({ route }: ScreenProps<'Calculate'>) {
   const { t } = useLocale();
   const kind = usePreferences(({ calculationKind }) => calculationKind);
   const lastSampleId = usePreferences((preferences) => preferences.lastSampleId);
-  // The newest sample stands in when the last used one has been deleted.
+  // Falls back to the newest sample when `lastSampleId` was deleted.
   const sample = useSamples(
     ({ samples }) => samples.find(({ id }) => id === lastSampleId) ?? samples[0],
   );

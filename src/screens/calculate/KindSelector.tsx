@@ -6,13 +6,13 @@ import { useLocale } from '../../utils/i18n/useLocale';
 
 export function KindSelector({ kind }: { kind: Calculation['kind'] }) {
   const { t } = useLocale();
-  const { rememberPreferences } = usePreferenceActions();
+  const { updatePreferences } = usePreferenceActions();
   return (
     <SegmentedControl
       label={t('calculator.kind')}
       options={CALCULATION_KINDS.map((value) => ({ value, label: t(`${value}.title`) }))}
       value={kind}
-      onChange={(calculationKind) => rememberPreferences({ calculationKind })}
+      onChange={(calculationKind) => updatePreferences({ calculationKind })}
     />
   );
 }

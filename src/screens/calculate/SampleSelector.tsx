@@ -14,11 +14,11 @@ function joinLabels(...labels: string[]): string {
 export function SampleSelector({ sample }: { sample: Sample }) {
   const { t, formatDate } = useLocale();
   const samples = useSamples((state) => state.samples);
-  const { rememberPreferences } = usePreferenceActions();
+  const { updatePreferences } = usePreferenceActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectSample(lastSampleId: string): void {
-    rememberPreferences({ lastSampleId });
+    updatePreferences({ lastSampleId });
     setIsSheetOpen(false);
   }
 

@@ -13,13 +13,13 @@ import { CropSheet } from './CropSheet';
 export function CropTableScreen({ navigation }: ScreenProps<'CropTable'>) {
   const { t } = useLocale();
   const { setCrop } = useLimingFormActions();
-  const { rememberPreferences } = usePreferenceActions();
+  const { updatePreferences } = usePreferenceActions();
   const [openCrop, setOpenCrop] = useState<Crop>();
 
   function openLimingWithCrop(crop: Crop): void {
     setOpenCrop(undefined);
     setCrop(crop.id);
-    rememberPreferences({ calculationKind: 'liming' });
+    updatePreferences({ calculationKind: 'liming' });
     navigation.navigate('Tabs', {
       screen: 'calculate',
       params: { screen: 'Calculate', params: { resetKey: Date.now() } },

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
+import { AttributeLabel } from '../../components/AttributeLabel';
 import { UnitSelector } from '../../components/fields/UnitSelector';
-import { Text } from '../../components/Text';
 import { createStyles } from '../../components/theme/createStyles';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../components/theme/metrics';
 import type { Unit, UnitAttribute } from '../../services/soil/units';
@@ -21,10 +21,7 @@ export function AttributeUnitRow({ attribute, unit, onChange }: AttributeUnitRow
   const name = t(`soil.name.${attribute}`);
   return (
     <View style={styles.row}>
-      <Text aria-hidden variant="bodyStrong" style={styles.label}>
-        {symbol}
-        {name !== symbol && <Text variant="caption" color="textSecondary">{`  ${name}`}</Text>}
-      </Text>
+      <AttributeLabel symbol={symbol} name={name} style={styles.label} />
       <UnitSelector
         label={t('common.unitOf', { name })}
         options={getUnitOptions(attribute)}

@@ -1,8 +1,7 @@
-import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
+import { DividedCard } from '../../components/DividedCard';
 import { Notice } from '../../components/Notice';
 import { RadioList } from '../../components/RadioList';
 import { SaveErrorNotice } from '../../components/SaveErrorNotice';
@@ -55,22 +54,20 @@ export function DefaultUnitsScreen() {
         </Card>
       </Section>
       <Section title={t('settings.units.attributeSection')}>
-        <Card isFlush>
-          {CONVERTIBLE_ATTRIBUTES.map((attribute, index) => (
-            <Fragment key={attribute}>
-              {index > 0 && <Divider />}
-              <AttributeUnitRow
-                attribute={attribute}
-                unit={defaultUnits[attribute]}
-                onChange={(unit) =>
-                  saveChoice((settings) => ({
-                    defaultUnits: { ...settings.defaultUnits, [attribute]: unit },
-                  }))
-                }
-              />
-            </Fragment>
+        <DividedCard>
+          {CONVERTIBLE_ATTRIBUTES.map((attribute) => (
+            <AttributeUnitRow
+              key={attribute}
+              attribute={attribute}
+              unit={defaultUnits[attribute]}
+              onChange={(unit) =>
+                saveChoice((settings) => ({
+                  defaultUnits: { ...settings.defaultUnits, [attribute]: unit },
+                }))
+              }
+            />
           ))}
-        </Card>
+        </DividedCard>
         <Text variant="caption" color="textSecondary" style={styles.hint}>
           {t('settings.units.fixedUnits')}
         </Text>

@@ -6,14 +6,14 @@ import { useLocale } from '../../utils/i18n/useLocale';
 
 export function CropCycleControl({ cropCycle }: { cropCycle: CropCycle }) {
   const { t } = useLocale();
-  const { rememberPreferences } = usePreferenceActions();
+  const { updatePreferences } = usePreferenceActions();
   return (
     <Field label={t('gypsum.cropCycle.label')}>
       <SegmentedControl
         label={t('gypsum.cropCycle.label')}
         options={CROP_CYCLES.map((value) => ({ value, label: t(`gypsum.cropCycle.${value}`) }))}
         value={cropCycle}
-        onChange={(value) => rememberPreferences({ cropCycle: value })}
+        onChange={(value) => updatePreferences({ cropCycle: value })}
       />
     </Field>
   );

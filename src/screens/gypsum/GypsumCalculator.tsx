@@ -35,7 +35,7 @@ export function GypsumCalculator({
   const { t } = locale;
   const methodId = usePreferences(({ gypsumMethodId }) => gypsumMethodId);
   const cropCycle = usePreferences((preferences) => preferences.cropCycle);
-  const { rememberPreferences } = usePreferenceActions();
+  const { updatePreferences } = usePreferenceActions();
   const [isConfirming, setIsConfirming] = useState(false);
   const save = useSaveRecommendation();
   const outcomes = useGypsumOutcomes(sample, cropCycle);
@@ -77,7 +77,7 @@ export function GypsumCalculator({
         selectedId={methodId}
         options={methodId === 'sousaLobato2004' && <CropCycleControl cropCycle={cropCycle} />}
         getNote={getNote}
-        onSelect={(gypsumMethodId) => rememberPreferences({ gypsumMethodId })}
+        onSelect={(gypsumMethodId) => updatePreferences({ gypsumMethodId })}
       />
       {calculation && <CriteriaSection criteria={calculation.need.criteria} />}
       {calculation && <StepList steps={calculation.need.calcSteps} />}

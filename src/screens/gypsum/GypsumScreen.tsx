@@ -1,13 +1,13 @@
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { useLocale } from '../../utils/i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
-import { useCalculatedSample } from '../shared/calculation/useCalculatedSample';
+import { useActiveSample } from '../shared/calculation/useActiveSample';
 import { DeletedSampleScreen } from '../shared/DeletedSampleScreen';
 import { GypsumCalculator } from './GypsumCalculator';
 
 export function GypsumScreen({ route }: ScreenProps<'Gypsum'>) {
   const { t } = useLocale();
-  const sample = useCalculatedSample(route.params.sampleId);
+  const sample = useActiveSample(route.params.sampleId);
   if (!sample) return <DeletedSampleScreen />;
   return (
     <GypsumCalculator

@@ -26,7 +26,7 @@ import { LimingInput } from './LimingInput';
 
 const MIN_INPUT_WIDTH = 88;
 
-/** An edited target is remembered, so it must not pass for the crop table's on the next sample. */
+/** Shows the crop's values for the overridden `fields`, because an override persists across samples. */
 function EditedTargets({ crop, fields }: { crop: Crop; fields: TargetField[] }) {
   const locale = useLocale();
   const { setCrop } = useLimingFormActions();

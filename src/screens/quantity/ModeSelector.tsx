@@ -1,10 +1,9 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { RadioTile } from '../../components/RadioTile';
 import { Text } from '../../components/Text';
-import { createStyles } from '../../components/theme/createStyles';
-import { RADII, SPACING } from '../../components/theme/metrics';
-import { Touchable } from '../../components/Touchable';
+import { SPACING } from '../../components/theme/metrics';
 import { QUANTITY_MODES, type QuantityMode } from '../../services/quantity/geometry';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { ModeIcon } from './ModeIcon';
@@ -19,51 +18,34 @@ export const ModeSelector = memo(function ModeSelector({
   onChange,
 }: ModeSelectorProps) {
   const { t } = useLocale();
-  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={t('quantity.modeGroup')} style={styles.group}>
       {QUANTITY_MODES.map((mode) => {
         const isSelected = mode === selectedMode;
+        const label = t(`quantity.mode.${mode}`);
+        const color = isSelected ? 'onPrimary' : 'textSecondary';
         return (
-          <Touchable
+          <RadioTile
             key={mode}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(mode)}
-            style={[styles.option, isSelected && styles.selected]}
+            label={label}
+            isSelected={isSelected}
+            onSelect={() => onChange(mode)}
+            style={styles.tile}
           >
-            <ModeIcon mode={mode} color={isSelected ? 'onPrimary' : 'textSecondary'} />
-            <Text
-              variant="captionStrong"
-              color={isSelected ? 'onPrimary' : 'textSecondary'}
-              style={styles.label}
-            >
-              {t(`quantity.mode.${mode}`)}
+            <ModeIcon mode={mode} color={color} />
+            <Text variant="captionStrong" color={color} style={styles.label}>
+              {label}
             </Text>
-          </Touchable>
+          </RadioTile>
         );
       })}
     </View>
   );
 });
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  option: {
-    flexGrow: 1,
-    // At most three in a row, which keeps the two furrows together on a tablet.
-    minWidth: '25%',
-    maxWidth: '100%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    padding: SPACING.sm,
-    borderRadius: RADII.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
+  // At most three in a row, which keeps the two furrows together on a tablet.
+  tile: { minWidth: '25%' },
   label: { flexShrink: 1 },
-}));
+});

@@ -23,7 +23,7 @@ function formatConversion(form: QuantityForm, field: QuantityField, { t }: Local
   });
 }
 
-/** Points out sizes that may be in another unit than the selected one, each with its remedy. */
+/** Lists the sizes that may be in another unit, each with a correction button. */
 export function UnitSuggestions({ state }: { state: QuantityFormState }) {
   const locale = useLocale();
   const { t } = locale;

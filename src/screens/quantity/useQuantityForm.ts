@@ -26,7 +26,7 @@ const FORM_MODES = ['pit', 'furrowRect', 'plant', 'area'] as const;
 export function useQuantityForm(layerDepthCm: number) {
   const { formatInput } = useLocale();
   const mode = usePreferences(({ quantityMode }) => quantityMode);
-  const { rememberPreferences } = usePreferenceActions();
+  const { updatePreferences } = usePreferenceActions();
   const { fieldProps, focusField } = useFieldFocus(QUANTITY_FIELDS);
   const [initialForms] = useState(() =>
     createRecord(FORM_MODES, (key) => createQuantityForm(key, layerDepthCm)),
@@ -46,10 +46,10 @@ export function useQuantityForm(layerDepthCm: number) {
 
   const selectMode = useCallback(
     (quantityMode: QuantityMode) => {
-      rememberPreferences({ quantityMode });
+      updatePreferences({ quantityMode });
       setShowsRequiredErrors(false);
     },
-    [rememberPreferences],
+    [updatePreferences],
   );
 
   const changeText = useCallback(

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import FileCheck from 'lucide-react-native/icons/file-check';
-import { Fragment } from 'react';
 
-import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
+import { DividedCard } from '../../components/DividedCard';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
@@ -18,20 +16,18 @@ export function ReportSection({ reports }: { reports: readonly ReportSummary[] }
       {reports.length === 0 ? (
         <Notice tone="info" message={t('report.recommendation.noReports')} />
       ) : (
-        <Card isFlush>
-          {reports.map(({ id, customerName, technicianName, createdAt }, index) => (
-            <Fragment key={id}>
-              {index > 0 && <Divider />}
-              <ListRow
-                icon={FileCheck}
-                title={customerName}
-                numberOfLines={2}
-                subtitle={`PDF · ${formatTimestamp(createdAt)} · ${technicianName}`}
-                onPress={() => navigation.navigate('ReportPreview', { reportId: id })}
-              />
-            </Fragment>
+        <DividedCard>
+          {reports.map(({ id, customerName, technicianName, createdAt }) => (
+            <ListRow
+              key={id}
+              icon={FileCheck}
+              title={customerName}
+              numberOfLines={2}
+              subtitle={`PDF · ${formatTimestamp(createdAt)} · ${technicianName}`}
+              onPress={() => navigation.navigate('ReportPreview', { reportId: id })}
+            />
           ))}
-        </Card>
+        </DividedCard>
       )}
     </Section>
   );

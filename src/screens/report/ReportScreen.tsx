@@ -9,7 +9,7 @@ export function ReportScreen({ route, navigation }: ScreenProps<'Report'>) {
   const findEntry = useHistoryEntryLoader(route.params.recommendationId);
 
   function openPreview(reportId: string): void {
-    // The user can leave while the PDF is being made. The report then waits in the history.
+    // The user can leave while the PDF is being made. The report is still saved.
     if (navigation.isFocused()) navigation.replace('ReportPreview', { reportId });
   }
 

@@ -3,11 +3,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChartBar from 'lucide-react-native/icons/chart-bar';
 import Mountain from 'lucide-react-native/icons/mountain';
 import Stone from 'lucide-react-native/icons/stone';
-import { Fragment } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
+import { DividedCard } from '../../components/DividedCard';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
@@ -84,14 +83,11 @@ export function ActionTiles({ sample }: { sample: Sample }) {
     },
   ];
   return isStacked ? (
-    <Card isFlush>
-      {actions.map((action, index) => (
-        <Fragment key={action.title}>
-          {index > 0 && <Divider />}
-          <ListRow {...action} />
-        </Fragment>
+    <DividedCard>
+      {actions.map((action) => (
+        <ListRow key={action.title} {...action} />
       ))}
-    </Card>
+    </DividedCard>
   ) : (
     <View style={styles.tiles}>
       {actions.map((action) => (

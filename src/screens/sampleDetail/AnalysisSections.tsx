@@ -7,7 +7,12 @@ import { Section } from '../../components/Section';
 import { ValueRow } from '../../components/ValueRow';
 import { classifyTexture } from '../../services/fertility/classifyTexture';
 import type { Sample } from '../../services/records/sample';
-import { SOIL_ATTRIBUTES, type SoilAnalysis, type SoilField } from '../../services/soil/analysis';
+import {
+  SOIL_ATTRIBUTES,
+  SUBSOIL_ATTRIBUTES,
+  type SoilAnalysis,
+  type SoilField,
+} from '../../services/soil/analysis';
 import type { UnitPrefs } from '../../services/soil/units';
 import { formatAttributeName } from '../../services/text/formatFertigramRows';
 import { formatMeasurement } from '../../services/text/formatSoilValue';
@@ -46,7 +51,7 @@ function MeasuredValues({ analysis, unitPrefs }: { analysis: SoilAnalysis; unitP
   );
 }
 
-/** The values of both layers in the sample's units, or an invitation to add them. */
+/** The values of both layers in the sample's units, or a button to add them. */
 export function AnalysisSections({ sample, onAddValue }: AnalysisSectionsProps) {
   const { t } = useLocale();
   const { analysis, subsoil, unitPrefs } = sample;
@@ -76,7 +81,7 @@ export function AnalysisSections({ sample, onAddValue }: AnalysisSectionsProps) 
               icon={Layers2}
               title={t('gypsum.addSubsoil')}
               subtitle={t('samples.analysis.subsoilMessage')}
-              onPress={() => onAddValue({ layer: 'subsoil', attribute: 'K' })}
+              onPress={() => onAddValue({ layer: 'subsoil', attribute: SUBSOIL_ATTRIBUTES[0] })}
             />
           </Card>
         )}

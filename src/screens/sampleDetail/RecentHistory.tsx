@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { Fragment, useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useCallback } from 'react';
 
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
-import { IconTile } from '../../components/IconTile';
+import { DividedCard } from '../../components/DividedCard';
+import { InfoRow } from '../../components/InfoRow';
 import { ListRow } from '../../components/ListRow';
 import { LoadErrorNotice } from '../../components/LoadErrorNotice';
 import { LoadingState } from '../../components/LoadingState';
 import { Section } from '../../components/Section';
-import { Text } from '../../components/Text';
 import type { HistoryEntry } from '../../services/platform/repository';
 import type { Sample } from '../../services/records/sample';
 import { useRepository } from '../../store/hooks';
@@ -25,14 +23,12 @@ const RECENT_PAGE = { offset: 0, limit: RECENT_ENTRY_COUNT + 1 };
 function NoEntries() {
   const { t } = useLocale();
   return (
-    <Card style={styles.empty}>
-      <IconTile icon={ClipboardList} />
-      <View style={styles.emptyText}>
-        <Text variant="bodyStrong">{t('samples.history.emptyTitle')}</Text>
-        <Text variant="caption" color="textSecondary">
-          {t('samples.history.emptyMessage')}
-        </Text>
-      </View>
+    <Card>
+      <InfoRow
+        icon={ClipboardList}
+        title={t('samples.history.emptyTitle')}
+        message={t('samples.history.emptyMessage')}
+      />
     </Card>
   );
 }
@@ -42,23 +38,17 @@ function RecentEntries({ entries, sample }: { entries: HistoryEntry[]; sample: S
   const navigation = useNavigation();
   if (entries.length === 0) return <NoEntries />;
   return (
-    <Card isFlush>
-      {entries.slice(0, RECENT_ENTRY_COUNT).map((entry, index) => (
-        <Fragment key={entry.recommendation.id}>
-          {index > 0 && <Divider />}
-          <HistoryRow entry={entry} sample={sample} />
-        </Fragment>
+    <DividedCard>
+      {entries.slice(0, RECENT_ENTRY_COUNT).map((entry) => (
+        <HistoryRow key={entry.recommendation.id} entry={entry} sample={sample} />
       ))}
       {entries.length > RECENT_ENTRY_COUNT && (
-        <>
-          <Divider />
-          <ListRow
-            title={t('samples.history.showAll')}
-            onPress={() => navigation.navigate('History', { sampleId: sample.id })}
-          />
-        </>
+        <ListRow
+          title={t('samples.history.showAll')}
+          onPress={() => navigation.navigate('History', { sampleId: sample.id })}
+        />
       )}
-    </Card>
+    </DividedCard>
   );
 }
 
@@ -80,8 +70,3 @@ export function RecentHistory({ sample }: { sample: Sample }) {
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  empty: { flexDirection: 'row', alignItems: 'center' },
-  emptyText: { flex: 1 },
-});

@@ -8,9 +8,9 @@ import { useLocale } from '../../utils/i18n/useLocale';
 import { DateField } from './DateField';
 import { useEditor, useEditorState } from './editorContext';
 
-type InputName = 'code' | 'customerName' | 'location' | 'depthText';
+type IdentityInputName = 'code' | 'customerName' | 'location' | 'depthText';
 
-function useIdentityField(name: InputName | 'sampledAt') {
+function useIdentityField(name: IdentityInputName | 'sampledAt') {
   const { updateForm } = useEditor().actions;
   const state = useEditorState(({ form, errors }) => ({ value: form[name], error: errors[name] }));
   return {
@@ -22,7 +22,7 @@ function useIdentityField(name: InputName | 'sampledAt') {
 function IdentityInput({
   name,
   ...props
-}: { name: InputName } & Omit<TextFieldProps, 'value' | 'onChangeText'>) {
+}: { name: IdentityInputName } & Omit<TextFieldProps, 'value' | 'onChangeText'>) {
   const { fieldProps } = useEditor();
   const { setValue, ...state } = useIdentityField(name);
   return <TextField {...props} {...fieldProps[name]} {...state} onChangeText={setValue} />;

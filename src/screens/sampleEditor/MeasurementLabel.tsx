@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { AttributeLabel } from '../../components/AttributeLabel';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
 import { classifyTexture } from '../../services/fertility/classifyTexture';
@@ -9,7 +10,7 @@ import { formatClassName } from '../../services/text/formatFertilityClass';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { useEditorState } from './editorContext';
 
-/** Unseen text that gives every label the same width, which grows with the phone's text size. */
+/** Transparent text that gives every label the same width, which grows with the phone's text size. */
 const LABEL_SIZER = '0'.repeat(15);
 
 function TextureChip({ layer }: { layer: SoilField['layer'] }) {
@@ -58,10 +59,7 @@ export function MeasurementLabel({ field }: { field: SoilField }) {
       <Text aria-hidden variant="caption" style={styles.sizer}>
         {LABEL_SIZER}
       </Text>
-      <Text aria-hidden variant="bodyStrong">
-        {symbol}
-        {name !== symbol && <Text variant="caption" color="textSecondary">{` ${name}`}</Text>}
-      </Text>
+      <AttributeLabel symbol={symbol} name={name} />
       <ClassChip {...field} />
     </View>
   );

@@ -4,7 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { FieldError } from '../../components/fields/FieldError';
 import { InputBox } from '../../components/fields/InputBox';
 import { UnitSelector } from '../../components/fields/UnitSelector';
-import { useSettledError } from '../../components/fields/useSettledError';
+import { useDebouncedError } from '../../components/fields/useDebouncedError';
 import { SPACING } from '../../components/theme/metrics';
 import {
   convertToUnits,
@@ -65,7 +65,7 @@ function MeasurementInput({ field, isInvalid }: { field: SoilField; isInvalid: b
 }
 
 export function MeasurementRow({ field }: { field: SoilField }) {
-  const error = useSettledError(useEditorState(({ errors }) => errors[getFieldName(field)]));
+  const error = useDebouncedError(useEditorState(({ errors }) => errors[getFieldName(field)]));
   return (
     <View style={styles.field}>
       <View style={styles.row}>

@@ -37,7 +37,7 @@ export function useSaveFlow(revealInput: (name: InputName) => void) {
   );
   const savedSample = useSample(id);
   const { saveSample } = useSampleActions();
-  const { rememberPreferences } = usePreferenceActions();
+  const { updatePreferences } = usePreferenceActions();
   const { discardDialog, allowLeaving } = useDiscardGuard(hasChanges, actions.clearDraft);
   const [pendingReview, setPendingReview] = useState<{
     review: UnitReview;
@@ -48,7 +48,7 @@ export function useSaveFlow(revealInput: (name: InputName) => void) {
     const now = new Date().toISOString();
     await saveSample({ ...values, id, createdAt: savedSample?.createdAt ?? now, updatedAt: now });
     const { pHMethod, pExtractor } = store.getState().form;
-    rememberPreferences({ pHMethod, pExtractor, lastSampleId: id });
+    updatePreferences({ pHMethod, pExtractor, lastSampleId: id });
     if (afterSave === 'close') {
       actions.clearDraft();
       allowLeaving();

@@ -6,7 +6,7 @@ import { SPACING } from '../../components/theme/metrics';
 import { MAX_SAMPLE_COUNT } from '../../services/records/sample';
 import { useLocale } from '../../utils/i18n/useLocale';
 
-/** "3/10", over one pip for each slot of the sample bank. */
+/** "3/10", over one marker for each slot of the sample bank. */
 export function SampleCounter({ sampleCount }: { sampleCount: number }) {
   const { t } = useLocale();
   const styles = useStyles();
@@ -18,9 +18,9 @@ export function SampleCounter({ sampleCount }: { sampleCount: number }) {
       style={styles.counter}
     >
       <Text variant="metric" color="accent">{`${sampleCount}/${MAX_SAMPLE_COUNT}`}</Text>
-      <View style={styles.pips}>
+      <View style={styles.markers}>
         {Array.from({ length: MAX_SAMPLE_COUNT }, (_, index) => (
-          <View key={index} style={[styles.pip, index < sampleCount && styles.filledPip]} />
+          <View key={index} style={[styles.marker, index < sampleCount && styles.filledMarker]} />
         ))}
       </View>
     </View>
@@ -29,7 +29,7 @@ export function SampleCounter({ sampleCount }: { sampleCount: number }) {
 
 const useStyles = createStyles((colors) => ({
   counter: { alignItems: 'flex-end', gap: 2, paddingBottom: SPACING.sm },
-  pips: { flexDirection: 'row', gap: 3 },
-  pip: { width: 6, height: 12, borderRadius: 2, backgroundColor: colors.trackOnInverse },
-  filledPip: { backgroundColor: colors.accent },
+  markers: { flexDirection: 'row', gap: 3 },
+  marker: { width: 6, height: 12, borderRadius: 2, backgroundColor: colors.trackOnInverse },
+  filledMarker: { backgroundColor: colors.accent },
 }));

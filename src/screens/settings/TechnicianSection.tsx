@@ -40,7 +40,7 @@ export function TechnicianSection({ onEdit }: { onEdit(): void }) {
 }
 
 const styles = StyleSheet.create({
-  // Dark ink needs a light ground in the dark theme too.
+  // Dark ink needs a light background in the dark theme too.
   paper: {
     margin: SPACING.lg,
     marginTop: 0,

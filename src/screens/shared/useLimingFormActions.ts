@@ -9,7 +9,7 @@ export function useLimingFormActions() {
   return useMemo(() => {
     const getForm = () => store.getState().limingForm;
     const updateForm = (changes: Partial<LimingForm>) =>
-      actions.rememberPreferences({ limingForm: { ...getForm(), ...changes } });
+      actions.updatePreferences({ limingForm: { ...getForm(), ...changes } });
     return {
       setMethod: (methodId: LimingForm['methodId']) => updateForm({ methodId }),
       setLayerDepth: (layerDepthCm: number) => updateForm({ layerDepthCm }),

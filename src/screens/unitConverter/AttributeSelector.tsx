@@ -1,10 +1,9 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Field } from '../../components/fields/Field';
+import { RadioTile } from '../../components/RadioTile';
 import { Text } from '../../components/Text';
-import { createStyles } from '../../components/theme/createStyles';
-import { RADII, SPACING } from '../../components/theme/metrics';
-import { Touchable } from '../../components/Touchable';
+import { SPACING } from '../../components/theme/metrics';
 import { CONVERTIBLE_ATTRIBUTES } from '../../services/soil/conversion';
 import type { UnitAttribute } from '../../services/soil/units';
 import { useLocale } from '../../utils/i18n/useLocale';
@@ -16,25 +15,23 @@ interface AttributeSelectorProps {
 
 export function AttributeSelector({ value, onChange }: AttributeSelectorProps) {
   const { t } = useLocale();
-  const styles = useStyles();
   return (
     <Field label={t('converter.attribute')}>
       <View role="radiogroup" aria-label={t('converter.attribute')} style={styles.grid}>
         {CONVERTIBLE_ATTRIBUTES.map((attribute) => {
           const isSelected = attribute === value;
           return (
-            <Touchable
+            <RadioTile
               key={attribute}
-              role="radio"
-              aria-label={t(`soil.name.${attribute}`)}
-              aria-checked={isSelected}
-              onPress={() => onChange(attribute)}
-              style={[styles.tile, isSelected && styles.selected]}
+              label={t(`soil.name.${attribute}`)}
+              isSelected={isSelected}
+              onSelect={() => onChange(attribute)}
+              style={styles.tile}
             >
               <Text variant="bodyStrong" color={isSelected ? 'onPrimary' : 'textPrimary'}>
                 {t(`soil.symbol.${attribute}`)}
               </Text>
-            </Touchable>
+            </RadioTile>
           );
         })}
       </View>
@@ -42,18 +39,7 @@ export function AttributeSelector({ value, onChange }: AttributeSelectorProps) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: {
-    flexGrow: 1,
-    minWidth: '21%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.input,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  selected: { borderColor: colors.primary, backgroundColor: colors.primary },
-}));
+  tile: { minWidth: '21%' },
+});

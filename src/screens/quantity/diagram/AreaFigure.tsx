@@ -15,7 +15,7 @@ const BAND_STARTS = Array.from(
 );
 const SEEDLING_PATH =
   'c0 -4 -1 -6 -2 -7c-6 0 -8 -4 -8 -8c6 0 9 3 10 7c0 -7 4 -11 11 -11c0 7 -3 11 -9 12c-1 2 -1 4 -1 7Z';
-/** How far behind the cut face each seedling of a band stands. */
+/** The offset of each seedling of a band from the cut face. */
 const SEEDLING_OFFSETS = [33, 12];
 const DEPTH_LINE_X = 6;
 const PLACEHOLDER_DEPTH_CM = 20;

@@ -4,6 +4,6 @@ import type { ReactNode } from 'react';
 export interface CalculatorLayout {
   header: ReactNode;
   hero?: ReactNode;
-  /** Stands above the result. */
+  /** Rendered above the result. */
   selectors?: ReactNode;
 }

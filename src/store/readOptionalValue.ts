@@ -5,7 +5,7 @@ import type { StoredValue } from '../services/platform/settingsStorage';
  * Resolves `undefined` for an unreadable value, which must not keep the user from the samples.
  * Rejects only for a value that a newer version of the app wrote.
  */
-export async function readDisposableValue<Value>(
+export async function readOptionalValue<Value>(
   storedValue: StoredValue<Value>,
 ): Promise<Value | undefined> {
   try {

@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { usePreferenceActions, useSample } from '../../../store/hooks';
 
 /** Returns the sample of a calculation screen, and makes it the Calculate tab's default. */
-export function useCalculatedSample(sampleId: string) {
-  const { rememberPreferences } = usePreferenceActions();
-  useEffect(() => rememberPreferences({ lastSampleId: sampleId }), [rememberPreferences, sampleId]);
+export function useActiveSample(sampleId: string) {
+  const { updatePreferences } = usePreferenceActions();
+  useEffect(() => updatePreferences({ lastSampleId: sampleId }), [updatePreferences, sampleId]);
   return useSample(sampleId);
 }

@@ -1,18 +1,18 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '../../components/IconTile';
-import { Text } from '../../components/Text';
-import { SPACING } from '../../components/theme/metrics';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { SPACING } from './theme/metrics';
 
-interface StatementProps {
+interface InfoRowProps {
   icon?: LucideIcon;
   title: string;
   message: string;
 }
 
 /** A read-only title and message, which a screen reader speaks together. */
-export function Statement({ icon, title, message }: StatementProps) {
+export function InfoRow({ icon, title, message }: InfoRowProps) {
   return (
     <View accessible style={styles.row}>
       {icon && <IconTile icon={icon} />}
