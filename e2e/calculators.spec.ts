@@ -1,5 +1,6 @@
 import { ACID_ANALYSIS, buildSample } from '../test/fixtures/samples';
 import { openCalculator } from './support/calculators';
+import { pressButton } from './support/locators';
 import { expect, test } from './support/test';
 
 test('acceptance 4: base saturation gives 2.40 t/ha, and 3.00 t/ha at PRNT 80', async ({
@@ -11,9 +12,9 @@ test('acceptance 4: base saturation gives 2.40 t/ha, and 3.00 t/ha at PRNT 80', 
   await app.open({ samples: [sample] });
   await openCalculator(page, sample, 'Liming');
 
-  await page.getByRole('button', { name: 'Crop:' }).click();
+  await pressButton(page, 'Crop:');
   await page.getByLabel('Search crops').fill('banana');
-  await page.getByRole('button', { name: /^Banana/ }).click();
+  await pressButton(page, /^Banana/);
   await page.getByRole('radio', { name: /^Base saturation/ }).click();
 
   const result = page.getByTestId('liming-result');
@@ -49,7 +50,7 @@ test('acceptance 8: a sample without Al blocks the 1999 method', async ({ page, 
   await expect(page.getByRole('radio', { checked: true })).toContainText('Missing Al');
   await expect(page.getByRole('button', { name: 'Calculate quantity' })).toBeDisabled();
 
-  await page.getByRole('button', { name: 'Add Al' }).click();
+  await pressButton(page, 'Add Al');
 
   await expect(page.getByRole('textbox', { name: 'Aluminium', exact: true })).toBeFocused();
 });
@@ -62,8 +63,8 @@ test('acceptance 10: "Use as target" fills V2 with the required V of the crop', 
   await page.getByRole('tab', { name: 'Tables' }).click();
 
   await page.getByLabel('Search crops').fill('cafe');
-  await page.getByRole('button', { name: /^Coffee/ }).click();
-  await page.getByRole('button', { name: 'Use as target' }).click();
+  await pressButton(page, /^Coffee/);
+  await pressButton(page, 'Use as target');
 
   await expect(page.getByRole('radio', { name: 'Liming', exact: true })).toBeChecked();
   await expect(page.getByRole('textbox', { name: 'Target V2' })).toHaveValue('60');
@@ -100,8 +101,8 @@ test('"Use as target" brings V2 into view in a scrolled Calculate tab', async ({
   await expect(targetField).not.toBeInViewport();
   await page.getByRole('tab', { name: 'Tables' }).click();
 
-  await page.getByRole('button', { name: /^Maize/ }).click();
-  await page.getByRole('button', { name: 'Use as target' }).click();
+  await pressButton(page, /^Maize/);
+  await pressButton(page, 'Use as target');
 
   await expect(targetField).toBeInViewport();
 });

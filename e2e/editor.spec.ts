@@ -46,7 +46,7 @@ test('the draft survives a restart', async ({ page }) => {
 });
 
 for (const { id, texts } of MMOLC_SAMPLES) {
-  test(`${id}, typed into the cmolc fields, is not saved without the stop`, async ({ page }) => {
+  test(`${id}, typed into the cmolc fields, opens the unit mismatch dialog`, async ({ page }) => {
     await getTextbox(page, 'Sample code').fill(id);
     await fillAnalysis(page, texts);
 

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 
 import { buildSample } from '../test/fixtures/samples';
+import { pressButton } from './support/locators';
 import { expect, test } from './support/test';
 
 async function openFertigram(page: Page) {
-  await page.getByRole('button', { name: 'Talhão 4' }).click();
-  await page.getByRole('button', { name: 'Fertigram' }).click();
+  await pressButton(page, 'Talhão 4');
+  await pressButton(page, 'Fertigram');
 }
 
 test('a bar grows to its value’s position on the track', async ({ page, app }) => {
@@ -25,7 +26,7 @@ test('"Add value" on V opens the editor on the value that V lacks', async ({ pag
   await app.open({ samples: [buildSample({ analysis: { Ca: 1.8, Mg: 0.9, K: 26 } })] });
   await openFertigram(page);
 
-  await page.getByRole('button', { name: /^Base saturation.*Add value$/ }).click();
+  await pressButton(page, /^Base saturation.*Add value$/);
 
   await expect(page.getByRole('textbox', { name: 'Potential acidity', exact: true })).toBeFocused();
 });

@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { buildSample } from '../test/fixtures/samples';
-import { getTextbox } from './support/locators';
+import { openCalculator } from './support/calculators';
+import { getTextbox, pressButton } from './support/locators';
 import type { PreviewApp } from './support/PreviewApp';
 import { expect, test } from './support/test';
 
@@ -10,11 +11,10 @@ const SAMPLE = buildSample({ analysis: { Ca: 2.2, Mg: 1, K: 0, HAl: 4.8 } });
 
 async function openQuantityForTwoTonnes(page: Page, app: PreviewApp): Promise<void> {
   await app.open({ samples: [SAMPLE] });
-  await page.getByRole('button', { name: /^Talhão 4/ }).click();
-  await page.getByRole('button', { name: /^Liming/ }).click();
+  await openCalculator(page, SAMPLE, 'Liming');
   await getTextbox(page, 'Target V2').fill('65');
   await expect(page.getByTestId('liming-result')).toContainText('2.00');
-  await page.getByRole('button', { name: 'Calculate quantity' }).click();
+  await pressButton(page, 'Calculate quantity');
 }
 
 test('acceptance 6: 2 t/ha over 10 ha is 20 t', async ({ page, app }) => {

@@ -1,4 +1,5 @@
 import { buildSamples } from '../test/fixtures/samples';
+import { pressButton } from './support/locators';
 import { swipeLeft } from './support/swipeLeft';
 import { expect, test } from './support/test';
 
@@ -20,7 +21,7 @@ test('acceptance 2: a full bank disables Add until a sample is deleted', async (
   await expect(fullMessage).toBeVisible();
 
   await swipeLeft(page.getByRole('button', { name: 'Talhão 9' }));
-  await page.getByRole('button', { name: 'Delete' }).click();
+  await pressButton(page, 'Delete');
   await page
     .getByRole('dialog', { name: 'Delete “Talhão 9”?' })
     .getByRole('button', { name: 'Delete' })

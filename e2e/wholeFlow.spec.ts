@@ -3,7 +3,7 @@ import { LAB_SAMPLES } from '../test/fixtures/labSamples';
 import { buildSample } from '../test/fixtures/samples';
 import { drawSignature } from './support/drawSignature';
 import { fillAnalysis } from './support/editor';
-import { getButton, getTextbox } from './support/locators';
+import { getButton, getTextbox, pressButton } from './support/locators';
 import { listPdfImages, readPdfText } from './support/readPdf';
 import { expect, test } from './support/test';
 
@@ -25,12 +25,12 @@ test('acceptance 12: offline, a lab sheet in mmolc becomes a signed PDF of 1.60 
   await expect(page.getByTestId('index-cecPh7')).toContainText('73.20');
   await getButton(page, 'Save').click();
 
-  await page.getByRole('button', { name: /^Gleba 4/ }).click();
-  await page.getByRole('button', { name: /^Fertigram/ }).click();
+  await pressButton(page, /^Gleba 4/);
+  await pressButton(page, /^Fertigram/);
   await expect(page.getByRole('button', { name: /^Calcium.*21 .*Medium/ })).toBeVisible();
   await getButton(page, 'Back').click();
 
-  await page.getByRole('button', { name: /^Liming/ }).click();
+  await pressButton(page, /^Liming/);
   await getTextbox(page, 'Target V2').fill('70');
   await expect(page.getByTestId('liming-result')).toContainText('1.60 t/ha');
   await getButton(page, 'Calculate quantity').click();
@@ -54,8 +54,8 @@ test('a saved sample is six taps from the share sheet', async ({ page, app }) =>
     preferences: { limingForm: { ...DEFAULT_LIMING_FORM, cropId: 'coffee' } },
   });
 
-  await page.getByRole('button', { name: /^Talhão 4/ }).click();
-  await page.getByRole('button', { name: /^Liming/ }).click();
+  await pressButton(page, /^Talhão 4/);
+  await pressButton(page, /^Liming/);
   await getButton(page, 'Calculate quantity').click();
   await getTextbox(page, 'Area').fill('10');
   await getButton(page, 'Save recommendation').click();

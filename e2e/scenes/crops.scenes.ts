@@ -1,4 +1,5 @@
 import { DEFAULT_LIMING_FORM } from '../../src/services/liming/limingForm';
+import { pressButton } from '../support/locators';
 import { expect } from '../support/test';
 import { defineScene, type SceneContext } from './support/defineScene';
 
@@ -22,11 +23,11 @@ defineScene('crops-no-results', (context) => searchCrops(context, 'kiwizeiro'));
 
 defineScene('crops-sheet', async (context) => {
   await openCropTable(context);
-  await context.page.getByRole('button', { name: /^(Maize|Milho) Ca/ }).click();
+  await pressButton(context.page, /^(Maize|Milho) Ca/);
 });
 
 defineScene('crops-selector', async ({ page, app, t }) => {
   await app.open({ preferences: { limingForm: { ...DEFAULT_LIMING_FORM, cropId: 'maize' } } });
   await page.getByRole('tab', { name: t('common.tabs.calculate') }).click();
-  await page.getByRole('button', { name: `${t('liming.crop')}:` }).click();
+  await pressButton(page, `${t('liming.crop')}:`);
 });

@@ -1,6 +1,6 @@
 import { buildSample } from '../../test/fixtures/samples';
 import { fillAnalysis } from '../support/editor';
-import { getButton, getTextbox } from '../support/locators';
+import { getButton, getTextbox, pressButton } from '../support/locators';
 import { expect } from '../support/test';
 import { defineScene, type SceneContext } from './support/defineScene';
 
@@ -43,7 +43,7 @@ defineScene('editor-filled', (scene) => openNewSample(scene, CMOLC_TEXTS));
 defineScene('editor-subsoil', async ({ page, app, t }) => {
   const subsoil = { K: 39.1, Ca: 0.4, Mg: 0.2, Al: 0.8, HAl: 4.3, clayPct: 62 };
   await app.open({ samples: [buildSample({ subsoil })] });
-  await page.getByRole('button', { name: /Talhão 4/ }).click();
+  await pressButton(page, /Talhão 4/);
   await getButton(page, t('samples.edit')).click();
   await getTextbox(page, t('editor.subsoilField', { name: t('soil.name.clayPct') })).focus();
 });
@@ -110,6 +110,6 @@ defineScene('editor-render-error', async (scene) => {
   const { page, app, t } = scene;
   await openNewSample(scene);
   await app.setFaults(['renderError']);
-  await page.getByRole('button', { name: t('editor.sampledAt') }).click();
+  await pressButton(page, t('editor.sampledAt'));
   await expect(page.getByText(t('common.failure.renderError.title'))).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { EXAMPLE_SAMPLES } from '../../dev/exampleSamples';
 import type { Sample } from '../../src/services/records/sample';
 import { buildSample } from '../../test/fixtures/samples';
+import { pressButton } from '../support/locators';
 import { defineScene, type SceneContext } from './support/defineScene';
 import { openSample } from './support/openSample';
 
@@ -9,7 +10,7 @@ const [acidSample, limedSample, mmolcSample, incompleteSample] = EXAMPLE_SAMPLES
 async function openFertigram(context: SceneContext, sample: Sample) {
   const { page, t } = context;
   await openSample(context, sample);
-  await page.getByRole('button', { name: t('fertigram.title') }).click();
+  await pressButton(page, t('fertigram.title'));
   await page.getByRole('heading', { name: t('fertigram.title') }).waitFor();
 }
 

@@ -2,6 +2,7 @@ import { DEFAULT_LIMING_FORM, type LimingForm } from '../../src/services/liming/
 import type { QuantityMode } from '../../src/services/quantity/geometry';
 import type { QuantityField } from '../../src/services/quantity/quantityFields';
 import { buildSample } from '../../test/fixtures/samples';
+import { pressButton } from '../support/locators';
 import { expect } from '../support/test';
 import { defineScene, type SceneContext } from './support/defineScene';
 
@@ -21,7 +22,7 @@ async function openQuantity(
   };
   await app.open({ samples: [buildSample()], preferences: { limingForm, quantityMode } });
   await page.getByRole('tab', { name: t('common.tabs.calculate') }).click();
-  await page.getByRole('button', { name: t('calculator.calculateQuantity') }).click();
+  await pressButton(page, t('calculator.calculateQuantity'));
   await expect(page.getByRole('heading', { name: t('quantity.title') })).toBeVisible();
   for (const [field, text] of Object.entries(texts)) {
     const name = t(`quantity.field.${field}`);
@@ -29,8 +30,7 @@ async function openQuantity(
   }
 }
 
-const pressSave = ({ page, t }: SceneContext) =>
-  page.getByRole('button', { name: t('calculator.save') }).click();
+const pressSave = ({ page, t }: SceneContext) => pressButton(page, t('calculator.save'));
 
 defineScene('quantity-pit-empty', (context) => openQuantity(context, 'pit'));
 
@@ -62,7 +62,7 @@ defineScene('quantity-triangular-furrow', (context) =>
 defineScene('quantity-mix-steps', async (context) => {
   const texts = { firstCaoPct: '50', firstMgoPct: '2', secondCaoPct: '30', secondMgoPct: '18' };
   await openQuantity(context, 'pit', PIT_TEXTS, { methodId: 'caMgBalance', texts });
-  await context.page.getByRole('button', { name: context.t('calculation.showSteps') }).click();
+  await pressButton(context.page, context.t('calculation.showSteps'));
 });
 
 defineScene('quantity-sizes-in-cm', async (context) => {
@@ -72,7 +72,7 @@ defineScene('quantity-sizes-in-cm', async (context) => {
 
 defineScene('quantity-converted-sizes', async (context) => {
   await openQuantity(context, 'pit', { length: '4', width: '4', depth: '40' });
-  await context.page.getByRole('button', { name: context.t('quantity.readAsCm') }).click();
+  await pressButton(context.page, context.t('quantity.readAsCm'));
   await context.page
     .getByRole('button', { name: context.t('quantity.undoConversion') })
     .scrollIntoViewIfNeeded();

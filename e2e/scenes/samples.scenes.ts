@@ -8,6 +8,7 @@ import {
   buildReport,
 } from '../../test/fixtures/history';
 import { buildSample, buildSamples } from '../../test/fixtures/samples';
+import { pressButton } from '../support/locators';
 import { swipeLeft } from '../support/swipeLeft';
 import { defineScene, type SceneContext } from './support/defineScene';
 import { openSample } from './support/openSample';
@@ -58,18 +59,18 @@ async function openDetail(context: SceneContext, sample: Sample, data = {}) {
 async function openDetailWithFault(context: SceneContext, fault: Fault) {
   await openList(context, [acidSample]);
   await context.app.setFaults([fault]);
-  await context.page.getByRole('button', { name: acidSample.code }).click();
+  await pressButton(context.page, acidSample.code);
 }
 
 async function openHistory(context: SceneContext, faults: Fault[] = []) {
   await openDetail(context, acidSample, acidHistory);
   await context.app.setFaults(faults);
-  await context.page.getByRole('button', { name: context.t('samples.history.showAll') }).click();
+  await pressButton(context.page, context.t('samples.history.showAll'));
 }
 
-async function askToDelete(context: SceneContext, sample: Sample, data = {}) {
+async function openDeleteDialog(context: SceneContext, sample: Sample, data = {}) {
   await openDetail(context, sample, data);
-  await context.page.getByRole('button', { name: context.t('samples.deletion.action') }).click();
+  await pressButton(context.page, context.t('samples.deletion.action'));
   await context.page
     .getByRole('button', { name: context.t('common.delete'), exact: true, disabled: false })
     .waitFor();
@@ -97,11 +98,13 @@ defineScene('samples-swiped', async (context) => {
     .click({ trial: true });
 });
 
-defineScene('sample-delete', (context) => askToDelete(context, longNamedSample, longNamedHistory));
+defineScene('sample-delete', (context) =>
+  openDeleteDialog(context, longNamedSample, longNamedHistory),
+);
 
 defineScene('sample-delete-failure', async (context) => {
   const { page, app, t } = context;
-  await askToDelete(context, limedSample);
+  await openDeleteDialog(context, limedSample);
   await app.setFaults(['fullStorage']);
   await page.getByRole('button', { name: t('common.delete'), exact: true }).click();
   await page.getByText(t('samples.deletion.errorTitle')).waitFor();

@@ -1,5 +1,6 @@
 import { UNIT_PRESETS } from '../../src/services/soil/units';
 import { SIGNATURE_IMAGE } from '../../test/fixtures/signature';
+import { pressButton } from '../support/locators';
 import type { OpenOptions } from '../support/PreviewApp';
 import { expect } from '../support/test';
 import { defineScene, type SceneContext } from './support/defineScene';
@@ -65,21 +66,21 @@ defineScene('technician-invalid', async (scene) => {
   const { page, t } = scene;
   await openTechnician(scene, { faults: ['deniedPhotoPermission'] });
   await fillName(scene, LONG_NAME);
-  await page.getByRole('button', { name: t('report.signature.chooseImage') }).click();
+  await pressButton(page, t('report.signature.chooseImage'));
   await expect(page.getByText('120')).toBeVisible();
 });
 
 defineScene('technician-save-error', async (scene) => {
   await openTechnician(scene, { faults: ['fullStorage'] });
   await fillName(scene, TECHNICIAN.technicianName);
-  await scene.page.getByRole('button', { name: scene.t('common.save') }).click();
+  await pressButton(scene.page, scene.t('common.save'));
   await waitForSaveError(scene);
 });
 
 defineScene('technician-discard', async (scene) => {
   await openTechnician(scene);
   await fillName(scene, TECHNICIAN.technicianName);
-  await scene.page.getByRole('button', { name: scene.t('common.cancel') }).click();
+  await pressButton(scene.page, scene.t('common.cancel'));
 });
 
 defineScene('default-units', (scene) => openSettings(scene, [scene.t('settings.units.title')]));

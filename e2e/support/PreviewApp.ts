@@ -49,13 +49,6 @@ export class PreviewApp {
     await this.shareSheet.getByRole('button', { name: 'Cancel' }).click();
   }
 
-  /** Confirms `date`, as `YYYY-MM-DD`, in the open date picker. */
-  async pickDate(date: string): Promise<void> {
-    const datePicker = this.page.getByRole('dialog', { name: 'Date picker' });
-    await datePicker.getByLabel('Date').fill(date);
-    await datePicker.getByRole('button', { name: 'OK' }).click();
-  }
-
   /** Returns the paths of the app's files, such as `reports/<id>.pdf`. */
   listFiles(): Promise<string[]> {
     return this.page.evaluate(() => window.previewApi.listFiles());

@@ -75,12 +75,13 @@ describe('without subsoil values', () => {
     expect(screen.queryByText(/required/)).toBeNull();
   });
 
-  test('links to the editor', async () => {
+  test("links to the subsoil fields of the sample's editor", async () => {
     await openGypsum(undefined);
 
     await pressButton('Add subsoil values');
 
     expect(screen.getByLabelText('Sample code')).toHaveDisplayValue('Talhão 4');
+    expect(screen.getByLabelText('Potassium, subsoil')).toBeOnTheScreen();
   });
 
   test('saves the estimate once it is confirmed', async () => {

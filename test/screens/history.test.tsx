@@ -38,15 +38,22 @@ test('scrolling reaches every recommendation once, newest first', async () => {
   );
 });
 
-test('a failed page keeps the loaded entries and offers Retry', async () => {
-  const repository = await openHistory(25);
-  jest.spyOn(repository, 'listHistory').mockRejectedValueOnce(new Error('Disk I/O error.'));
-  await scrollToEnd();
-  expect(getLoadedIds()).toHaveLength(20);
+describe('when the second page fails to load', () => {
+  beforeEach(async () => {
+    const repository = await openHistory(25);
+    jest.spyOn(repository, 'listHistory').mockRejectedValueOnce(new Error('Disk I/O error.'));
+    await scrollToEnd();
+  });
 
-  await pressButton('Retry');
+  test('keeps the first page', () => {
+    expect(getLoadedIds()).toHaveLength(20);
+  });
 
-  expect(getLoadedIds()).toHaveLength(25);
+  test('Retry loads it', async () => {
+    await pressButton('Retry');
+
+    expect(getLoadedIds()).toHaveLength(25);
+  });
 });
 
 test('shows a recommendation that was saved while another tab was open', async () => {

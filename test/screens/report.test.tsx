@@ -72,7 +72,7 @@ test('text over its limit gets an error while it is typed', async () => {
   expect(await screen.findByText('Use at most 40 characters. This has 41.')).toBeOnTheScreen();
 });
 
-test('the preview of the new report replaces the form', async () => {
+test("closing a new report's preview returns to its recommendation", async () => {
   await openReportForm({ settings });
   fillField('Customer', 'Farm A');
   await generateReport();

@@ -26,7 +26,7 @@ test('shows both layers in the sample’s units', async () => {
   expect(screen.getByText('4 mmolc/dm³')).toBeOnTheScreen();
 });
 
-test('invites subsoil values when there are none', async () => {
+test('offers to add subsoil values when there are none', async () => {
   await openDetail();
 
   expect(screen.getByRole('button', { name: /Add subsoil values/ })).toBeOnTheScreen();

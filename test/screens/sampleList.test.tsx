@@ -8,7 +8,7 @@ const sample = buildSample();
 
 const getCard = () => screen.getByRole('button', { name: /Talhão 4/ });
 
-async function askToDelete() {
+async function openDeleteDialog() {
   fireEvent(getCard(), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   await screen.findByRole('button', { name: 'Delete', disabled: false });
 }
@@ -56,14 +56,14 @@ test('the delete confirmation counts the recommendations and reports', async () 
   const reports = [buildReport({ recommendationId: recommendations[0].id })];
   await renderApp({ samples: [sample], recommendations, reports });
 
-  await askToDelete();
+  await openDeleteDialog();
 
   expect(screen.getByText(/^2 recommendations and 1 report will be deleted/)).toBeOnTheScreen();
 });
 
 test('cancelling the confirmation keeps the sample', async () => {
   const { repository } = await renderApp({ samples: [sample] });
-  await askToDelete();
+  await openDeleteDialog();
 
   await pressButton('Cancel');
 
@@ -72,7 +72,7 @@ test('cancelling the confirmation keeps the sample', async () => {
 
 test('deleting the last sample shows the empty state', async () => {
   await renderApp({ samples: [sample] });
-  await askToDelete();
+  await openDeleteDialog();
 
   await pressButton('Delete');
 
@@ -82,7 +82,7 @@ test('deleting the last sample shows the empty state', async () => {
 test('a failed delete shows an error', async () => {
   const { repository } = await renderApp({ samples: [sample] });
   jest.spyOn(repository, 'deleteSample').mockRejectedValue(new Error('Disk full.'));
-  await askToDelete();
+  await openDeleteDialog();
 
   await pressButton('Delete');
 
@@ -93,7 +93,7 @@ test('the confirmation still warns when the history cannot be counted', async ()
   const { repository } = await renderApp({ samples: [sample] });
   jest.spyOn(repository, 'countHistory').mockRejectedValue(new Error('Disk I/O error.'));
 
-  await askToDelete();
+  await openDeleteDialog();
 
   expect(screen.getByText(/^Its recommendations and reports will be deleted/)).toBeOnTheScreen();
 });

@@ -48,12 +48,18 @@ describe('default units', () => {
     const { settingsStorage } = await openSettings();
     await pressButton(/^Default units/);
     await selectUnit('Unit of Clay', 'g/kg');
-    await pressButton('Back');
-    expect(screen.getByText('cmolc/dm³, with your own changes')).toBeOnTheScreen();
     expect((await settingsStorage.settings.read())?.defaultUnits).toEqual({
       ...CANONICAL_UNITS,
       clayPct: 'g/kg',
     });
+  });
+
+  test('Settings says that they differ from the preset', async () => {
+    await openSettings();
+    await pressButton(/^Default units/);
+    await selectUnit('Unit of Clay', 'g/kg');
+    await pressButton('Back');
+    expect(screen.getByText('cmolc/dm³, with your own changes')).toBeOnTheScreen();
   });
 
   test('stay as they were when storage is full', async () => {

@@ -11,9 +11,13 @@ beforeEach(async () => {
   await pressButton(/^Unit converter/);
 });
 
-test('converts as the user types, and shows the factor', () => {
+test('converts as the user types', () => {
   fillField('Value', '25,5');
   expect(getResult().getByText('2.55 cmolc/dm³')).toBeOnTheScreen();
+});
+
+test('shows the conversion factor', () => {
+  fillField('Value', '25,5');
   expect(getResult().getByText('Divide by 10')).toBeOnTheScreen();
 });
 

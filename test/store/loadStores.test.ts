@@ -26,7 +26,8 @@ beforeEach(() => {
   services = createFakeServices();
 });
 
-const fillStorage = () => services.keyValueStore.setItem.mockRejectedValue(new Error('Disk full.'));
+const mockFullStorage = () =>
+  services.keyValueStore.setItem.mockRejectedValue(new Error('Disk full.'));
 
 test('rejects when the settings are unreadable', async () => {
   services.keyValueStore.items.set('settings', 'corrupt');
@@ -72,7 +73,7 @@ describe('settings', () => {
 
   test('stay as they were when a save fails', async () => {
     const { settings } = await loadStores(services);
-    fillStorage();
+    mockFullStorage();
     await expect(settings.actions.saveSettings({ language: 'pt' })).rejects.toThrow('Disk full.');
     expect(settings.store.getState()).toEqual(DEFAULT_SETTINGS);
   });
@@ -80,15 +81,15 @@ describe('settings', () => {
 
 describe('a preference', () => {
   test('survives a restart', async () => {
-    (await loadStores(services)).preferences.actions.rememberPreferences({ pHMethod: 'cacl2' });
+    (await loadStores(services)).preferences.actions.updatePreferences({ pHMethod: 'cacl2' });
     const { preferences } = await loadStores(services);
     expect(preferences.store.getState().pHMethod).toBe('cacl2');
   });
 
   test('holds in memory when storage is full', async () => {
     const { preferences } = await loadStores(services);
-    fillStorage();
-    preferences.actions.rememberPreferences({ pHMethod: 'cacl2' });
+    mockFullStorage();
+    preferences.actions.updatePreferences({ pHMethod: 'cacl2' });
     expect(preferences.store.getState().pHMethod).toBe('cacl2');
   });
 });

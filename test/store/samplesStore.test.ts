@@ -42,10 +42,8 @@ test('drops the current liming when a value of its sample changes', async () => 
 });
 
 test('makes a saved liming the current one', async () => {
-  jest.useFakeTimers({ now: new Date('2027-06-01') });
   const { store, actions } = await createSeededStore();
   const id = await actions.saveRecommendation(liming);
-  jest.useRealTimers();
   expect(store.getState().currentLimings[sample.id]?.id).toBe(id);
 });
 
@@ -62,7 +60,7 @@ test('keeps a sample whose PDF file cannot be deleted', async () => {
   expect(await repository.listSamples()).toEqual([sample]);
 });
 
-test('resolves a stored recommendation although reads fail', async () => {
+test('updates the current liming without reading the repository', async () => {
   const { store, actions, repository } = await createSeededStore();
   jest.spyOn(repository, 'listSamples').mockRejectedValue(new Error('I/O error.'));
   jest.spyOn(repository, 'findCurrentLiming').mockRejectedValue(new Error('I/O error.'));

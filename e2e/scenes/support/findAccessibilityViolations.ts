@@ -6,7 +6,7 @@ import { MIN_TOUCH_SIZE } from '../../../src/components/theme/metrics';
 const CONTROL_SELECTOR = 'input, select, [role=button], [role=radio], [role=tab], [role=checkbox]';
 
 /** `UnitSelector` lays a transparent select over its visible text, which axe checks separately. */
-function isUnseenSelectText({ id, html }: { id: string; html: string }): boolean {
+function isTransparentSelectText({ id, html }: { id: string; html: string }): boolean {
   return id === 'color-contrast' && html.startsWith('<select');
 }
 
@@ -16,7 +16,7 @@ async function findSeriousViolations(axe: AxeBuilder): Promise<string[]> {
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => ({ id, ...node })))
-    .filter((violation) => !isUnseenSelectText(violation))
+    .filter((violation) => !isTransparentSelectText(violation))
     .map(({ id, html, failureSummary }) => `${id}: ${html} ${failureSummary}`);
 }
 
