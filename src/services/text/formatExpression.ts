@@ -23,7 +23,7 @@ const TRANSLATED_SYMBOLS = [
 ] as const;
 
 const OPERATOR_SIGNS: Record<string, string> = { '*': '×', '-': '−' };
-/** Other exponents keep their caret, because fonts have no superscript decimal separator. */
+const SQUARE_ROOT_PATTERN = /([A-Za-z]\w*)\^0\.5(?!\d)/g;
 const SQUARE_OR_CUBE_PATTERN = /\^[23](?![.,]?\d)/g;
 
 function formatToken(token: string, { t, formatInput }: Locale): string {
@@ -39,9 +39,12 @@ export function formatFormula({ symbol, expression }: Formula, locale: Locale): 
   return `${formatToken(symbol, locale)} = ${formatExpression(expression, {}, locale)}`;
 }
 
-/** Prints `expression` with the value of each of `operands` in place of its symbol. */
+/**
+ * Prints `expression` with the value of each of `operands` in place of its symbol. Exponents other
+ * than 0.5, 2 and 3 keep their caret, because Unicode has no superscript decimal separator.
+ */
 export function formatExpression(expression: string, operands: Operands, locale: Locale): string {
-  const text = expression.replace(TOKEN_PATTERN, (token) => {
+  const text = expression.replace(SQUARE_ROOT_PATTERN, '√$1').replace(TOKEN_PATTERN, (token) => {
     const value = operands[token];
     if (value === undefined) return formatToken(token, locale);
     return value < 0 ? `(−${locale.formatInput(-value)})` : locale.formatInput(value);

@@ -183,6 +183,12 @@ describe('user text', () => {
   });
 });
 
+test('prints a fractional exponent as a superscript', () => {
+  expect(renderReportCase(REPORT_CASES.teixeira2020, { language: 'pt' })).toContain(
+    '× 39)<span class="caret">^</span><sup>0,9225</sup>',
+  );
+});
+
 test('embeds the signature', () => {
   expect(renderReportCase(baseSaturation, { signatureDataUri: DRAWN_SIGNATURE })).toContain(
     `src="${DRAWN_SIGNATURE}"`,

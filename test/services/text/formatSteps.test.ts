@@ -32,6 +32,7 @@ function evaluatePrintedText(text, language) {
   const source = englishText
     .replaceAll('×', '*')
     .replaceAll('−', '-')
+    .replace(/√([\d.]+)/g, 'Math.sqrt($1)')
     .replaceAll('^', '**')
     .replaceAll('²', '**2')
     .replaceAll('³', '**3');

@@ -196,6 +196,15 @@ export const PAGE_STYLES = html`<style>
   .step-formula {
     font-size: 0.9em;
   }
+  sup {
+    font-size: 0.85em;
+    line-height: 0;
+  }
+  /* White instead of transparent, because a PDF omits transparent text. */
+  .caret {
+    margin-right: -0.35em;
+    color: #ffffff;
+  }
   .step-result {
     text-align: right;
   }

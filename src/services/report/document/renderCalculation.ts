@@ -1,16 +1,19 @@
 import type { Locale } from '../../../utils/i18n/locale';
+import { getAllSteps } from '../../records/getAllSteps';
 import type { Recommendation } from '../../records/recommendation';
 import { formatMethodInfo } from '../../text/formatMethod';
 import { joinValueAndUnit } from '../../text/formatSoilValue';
 import { formatSteps, type FormattedStep } from '../../text/formatSteps';
-import { getAllSteps } from '../../records/getAllSteps';
 import { html, type Html } from '../html';
+import { renderExpression } from './renderExpression';
 
 function renderStep({ name, formula, substitution, result, note }: FormattedStep): Html {
   return html`<div class="step unbroken">
     <p class="step-name">${name}</p>
-    <p class="step-formula muted">${formula}</p>
-    <p class="step-substitution">${substitution !== result.text && substitution}</p>
+    <p class="step-formula muted">${renderExpression(formula)}</p>
+    <p class="step-substitution">
+      ${substitution !== result.text && renderExpression(substitution)}
+    </p>
     <p class="step-result"><b>${joinValueAndUnit(result)}</b></p>
     ${note && html`<p class="step-note">${note}</p>`}
   </div>`;
