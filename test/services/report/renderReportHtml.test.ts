@@ -189,6 +189,14 @@ test('prints a fractional exponent as a superscript', () => {
   );
 });
 
+test('announces the second page of a long calculation', () => {
+  expect(renderText(REPORT_CASES.guarconi2007)).toContain('signature on the next page');
+});
+
+test('announces no second page for a short calculation', () => {
+  expect(renderText(baseSaturation)).not.toContain('next page');
+});
+
 test('embeds the signature', () => {
   expect(renderReportCase(baseSaturation, { signatureDataUri: DRAWN_SIGNATURE })).toContain(
     `src="${DRAWN_SIGNATURE}"`,

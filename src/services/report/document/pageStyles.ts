@@ -199,11 +199,12 @@ export const PAGE_STYLES = html`<style>
   sup {
     font-size: 0.85em;
     line-height: 0;
+    vertical-align: 0.4em;
   }
-  /* White instead of transparent, because a PDF omits transparent text. */
+  /* A PDF omits text that is fully transparent. */
   .caret {
-    margin-right: -0.35em;
-    color: #ffffff;
+    margin-right: -0.3em;
+    color: rgba(0, 0, 0, 0.01);
   }
   .step-result {
     text-align: right;
@@ -214,14 +215,13 @@ export const PAGE_STYLES = html`<style>
     font-style: italic;
   }
 
-  /* Takes a short report's signature to the foot of the page. WebKit paginates flex columns badly. */
-  @media print {
-    .findings {
-      min-height: 177mm;
-    }
+  .closing {
+    display: grid;
+    grid-template-columns: 1fr 70mm;
+    align-items: start;
+    column-gap: 1.6em;
   }
   .signature {
-    margin-top: 0.4em;
     text-align: center;
   }
   .signature b {
@@ -231,7 +231,7 @@ export const PAGE_STYLES = html`<style>
     display: flex;
     align-items: flex-end;
     justify-content: center;
-    width: 75mm;
+    width: 70mm;
     max-width: 100%;
     height: 17mm;
     margin: 0 auto 0.4em;
@@ -244,6 +244,7 @@ export const PAGE_STYLES = html`<style>
   }
   footer {
     display: flex;
+    grid-column: 1 / -1;
     justify-content: space-between;
     gap: 0.3em 3em;
     margin-top: 0.8em;

@@ -8,7 +8,7 @@ import { html, type Html } from '../html';
 import { renderExpression } from './renderExpression';
 
 function renderStep({ name, formula, substitution, result, note }: FormattedStep): Html {
-  return html`<div class="step unbroken">
+  return html`<div class="step">
     <p class="step-name">${name}</p>
     <p class="step-formula muted">${renderExpression(formula)}</p>
     <p class="step-substitution">
@@ -33,16 +33,10 @@ function formatUnitNotes(recommendation: Recommendation, { t }: Locale): string 
 
 export function renderCalculation(recommendation: Recommendation, locale: Locale): Html {
   const { summary } = formatMethodInfo(recommendation.inputs.request.methodId, locale);
-  const [firstStep, ...otherSteps] = formatSteps(getAllSteps(recommendation), locale).map(
-    renderStep,
-  );
-  // WebKit ignores `break-after: avoid`, so the heading shares a block with the first step.
+  const steps = formatSteps(getAllSteps(recommendation), locale);
   return html`<section>
-    <div class="unbroken">
-      <h2>${locale.t('report.document.calculation')}</h2>
-      <p class="fine-print introduction">${summary} ${formatUnitNotes(recommendation, locale)}</p>
-      ${firstStep}
-    </div>
-    ${otherSteps}
+    <h2>${locale.t('report.document.calculation')}</h2>
+    <p class="fine-print introduction">${summary} ${formatUnitNotes(recommendation, locale)}</p>
+    ${steps.map(renderStep)}
   </section>`;
 }

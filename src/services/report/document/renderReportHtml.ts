@@ -1,12 +1,14 @@
 import { LANGUAGE_TAGS } from '../../../utils/i18n/language';
 import type { Locale } from '../../../utils/i18n/locale';
+import { getAllSteps } from '../../records/getAllSteps';
 import type { Recommendation } from '../../records/recommendation';
 import { formatWarnings } from '../../text/formatWarnings';
 import { formatOutcome } from '../../text/formatOutcome';
 import { formatParameters } from '../../text/formatParameters';
-import { html } from '../html';
+import { html, type Html } from '../html';
 import type { ReportDetails } from '../reportDetails';
 import { PAGE_STYLES } from './pageStyles';
+import { PRINT_STYLES } from './printStyles';
 import { renderAnalysis } from './renderAnalysis';
 import { renderCalculation } from './renderCalculation';
 import { renderFacts, renderTypedText } from './renderFacts';
@@ -25,17 +27,34 @@ interface ReportContent {
 
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
-/** Returns one self-contained document, which is both printed to PDF and shown as the preview. */
-export function renderReportHtml(
-  { recommendation, details, signatureDataUri, createdAt }: ReportContent,
+/** With more steps, the report can overflow one A4 page on iOS, so it is laid out on two. */
+const MAX_SINGLE_PAGE_STEP_COUNT = 9;
+
+function renderClosing(
+  { recommendation, details, signatureDataUri }: ReportContent,
   locale: Locale,
-): string {
-  const { t, language, formatTimestamp } = locale;
+): Html {
+  const date = locale.formatTimestamp(recommendation.createdAt);
+  return html`<div class="closing unbroken">
+    ${renderSources(recommendation, locale)} ${renderSignature(details, signatureDataUri, locale)}
+    <footer class="fine-print">
+      <p>${locale.t('report.document.calculatedOn', { date })}</p>
+      <p>${renderTypedText(`${details.sampleLabel} · ${details.customerName}`)}</p>
+    </footer>
+  </div>`;
+}
+
+/** Returns one self-contained document, which is both printed to PDF and shown as the preview. */
+export function renderReportHtml(content: ReportContent, locale: Locale): string {
+  const { recommendation, details, createdAt } = content;
+  const { t, language } = locale;
   const outcome = formatOutcome(recommendation, locale);
   const warnings = formatWarnings(recommendation, locale);
-  const calculationDate = formatTimestamp(recommendation.createdAt);
+  const header = renderHeader(outcome.title, createdAt, locale);
+  const hasTwoPages = getAllSteps(recommendation).length > MAX_SINGLE_PAGE_STEP_COUNT;
 
-  // The sources share the signature's unbroken block, so it never stands alone on a page.
+  // Long names or many warnings can overflow a single page too. The calculation then moves to the
+  // second page with the signature, since they share an unbroken block.
   return html`<!doctype html>
     <html lang="${LANGUAGE_TAGS[language]}">
       <head>
@@ -44,10 +63,10 @@ export function renderReportHtml(
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="format-detection" content="telephone=no, date=no, address=no, email=no" />
         <title>${outcome.title} · ${details.sampleLabel}</title>
-        ${PAGE_STYLES} ${SCREEN_STYLES}
+        ${PAGE_STYLES} ${PRINT_STYLES} ${SCREEN_STYLES}
       </head>
-      <body>
-        ${renderHeader(outcome.title, createdAt, locale)}
+      <body class="${hasTwoPages && 'two-pages'}">
+        ${header}
         <main>
           <div class="findings">
             ${renderIdentification(details, recommendation, locale)}
@@ -55,15 +74,12 @@ export function renderReportHtml(
             <section class="parameters unbroken">
               ${renderFacts(formatParameters(recommendation, locale))}
             </section>
-            ${renderAnalysis(recommendation, locale)} ${renderCalculation(recommendation, locale)}
+            ${renderAnalysis(recommendation, locale)}
           </div>
-          <div class="unbroken">
-            ${renderSources(recommendation, locale)}
-            ${renderSignature(details, signatureDataUri, locale)}
-            <footer class="fine-print">
-              <p>${t('report.document.calculatedOn', { date: calculationDate })}</p>
-              <p>${renderTypedText(`${details.sampleLabel} · ${details.customerName}`)}</p>
-            </footer>
+          ${hasTwoPages && html`<footer class="fine-print print-only">${t('report.document.continued')}</footer>`}
+          <div class="calculation unbroken">
+            ${hasTwoPages && html`<div class="print-only">${header}</div>`}
+            ${renderCalculation(recommendation, locale)} ${renderClosing(content, locale)}
           </div>
         </main>
       </body>

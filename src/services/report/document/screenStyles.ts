@@ -7,6 +7,9 @@ export const SCREEN_STYLES = html`<style>
       padding: 24px;
       background: #ffffff;
     }
+    .print-only {
+      display: none;
+    }
   }
   @media screen and (max-width: 560px) {
     body {
@@ -31,7 +34,8 @@ export const SCREEN_STYLES = html`<style>
       flex-direction: column;
       row-gap: 0.6em;
     }
-    .figure {
+    .figure,
+    .closing {
       display: block;
     }
     .figure strong {

@@ -126,6 +126,7 @@ export const report = {
       area: 'The depth D and the layer are in cm, the coverage in % and the area in ha.',
     },
     sources: 'Sources',
+    continued: 'Calculation, sources and signature on the next page',
     calculatedOn: 'Calculated with Solalvo on {{date}}',
   },
   source: {

@@ -130,6 +130,7 @@ export const report: Translation<typeof en> = {
       area: 'A profundidade Prof e a camada estão em cm, a superfície coberta SC em % e a área em ha.',
     },
     sources: 'Fontes',
+    continued: 'Memória de cálculo, fontes e assinatura na próxima página',
     calculatedOn: 'Calculado com o Solalvo em {{date}}',
   },
   source: {
