@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createRecord } from '../../utils/createRecord';
+import { evidenceSchema } from '../calculation/evidence';
 import { SUBSOIL_ATTRIBUTES } from '../soil/analysis';
 import { criterionSchema } from './criterion';
 import { GYPSUM_METHOD_IDS } from './gypsumRequest';
@@ -9,6 +10,7 @@ import methods from './methods.json';
 const methodDefSchema = z.object({
   year: z.number(),
   source: z.string(),
+  evidence: evidenceSchema,
   requiredFields: z.array(z.enum(SUBSOIL_ATTRIBUTES)),
   criteria: z.array(criterionSchema),
 });

@@ -1,4 +1,5 @@
 import type { Locale } from '../../utils/i18n/locale';
+import type { Evidence } from '../calculation/evidence';
 import type { Criterion } from '../gypsum/criterion';
 import type { GypsumMethodId } from '../gypsum/gypsumRequest';
 import { GYPSUM_METHOD_DEFS } from '../gypsum/methodDefs';
@@ -26,11 +27,16 @@ interface MethodInfo {
   evidence: string;
 }
 
+interface MethodDef {
+  year?: number;
+  source?: string;
+  evidence: Evidence;
+  requiredFields: RequiredField[];
+  criteria?: Criterion[];
+}
+
 const METHODS = { ...LIMING_METHODS, ...GYPSUM_METHODS };
-const METHOD_DEFS: Record<
-  MethodId,
-  { year?: number; source?: string; requiredFields: RequiredField[]; criteria?: Criterion[] }
-> = { ...LIMING_METHOD_DEFS, ...GYPSUM_METHOD_DEFS };
+const METHOD_DEFS: Record<MethodId, MethodDef> = { ...LIMING_METHOD_DEFS, ...GYPSUM_METHOD_DEFS };
 
 /** `Al and Ca+Mg, 1999` */
 export function formatMethodName(methodId: MethodId, { t }: Locale): string {
@@ -39,6 +45,11 @@ export function formatMethodName(methodId: MethodId, { t }: Locale): string {
 
 export function formatMethodSource(methodId: MethodId, { t }: Locale): string {
   return METHOD_DEFS[methodId].source ?? t('methods.stoichiometry');
+}
+
+/** The report's sentence on how far the method's coefficients were verified. */
+export function formatEvidenceLevel(methodId: MethodId, { t }: Locale): string {
+  return t(`report.source.evidence.${METHOD_DEFS[methodId].evidence}`);
 }
 
 /** Names a required or missing input inside a sentence or list: `H+Al`, `clay`, `V2`. */

@@ -3,16 +3,9 @@ import type { Locale } from '../../../utils/i18n/locale';
 import { classifyFertility } from '../../fertility/classifyFertility';
 import type { LimingRecommendation, Recommendation } from '../../records/recommendation';
 import type { SoilAnalysis } from '../../soil/analysis';
-import { formatInputName, formatMethodSource, type MethodId } from '../../text/formatMethod';
+import { formatEvidenceLevel, formatInputName, formatMethodSource } from '../../text/formatMethod';
 import { getCropTargetFields } from '../../text/formatParameters';
 import { html, type Html } from '../html';
-
-const SINGLE_SOURCE_METHOD_IDS: readonly MethodId[] = [
-  'aluminium1989',
-  'guarconi2007',
-  'teixeira2020',
-  'incaper2013',
-];
 
 function formatCropSources(recommendation: LimingRecommendation, locale: Locale): string[] {
   const { t } = locale;
@@ -43,14 +36,11 @@ function formatClassSources(analysis: SoilAnalysis, { t }: Locale): string[] {
 
 export function renderSources(recommendation: Recommendation, locale: Locale): Html {
   const { request, sample } = recommendation.inputs;
-  const evidence = SINGLE_SOURCE_METHOD_IDS.includes(request.methodId)
-    ? 'singleSource'
-    : 'confirmed';
   const sources = [
     locale.t('report.source.method', { source: formatMethodSource(request.methodId, locale) }),
     ...(recommendation.kind === 'liming' ? formatCropSources(recommendation, locale) : []),
     ...formatClassSources(sample.analysis, locale),
-    locale.t(`report.source.evidence.${evidence}`),
+    formatEvidenceLevel(request.methodId, locale),
   ];
   return html`<section>
     <h2>${locale.t('report.document.sources')}</h2>
