@@ -1,19 +1,8 @@
 import { z } from 'zod';
 
-import type { Report, ReportSummary } from '../services/records/report';
+import { reportSummarySchema, type Report, type ReportSummary } from '../services/records/report';
 import type { SqlDriver } from './driver';
 import { parseRecord, serializeRecord } from './recordColumn';
-
-const reportSummarySchema: z.ZodType<ReportSummary> = z.object({
-  id: z.string(),
-  recommendationId: z.string(),
-  customerName: z.string(),
-  sampleLabel: z.string(),
-  technicianName: z.string(),
-  technicianReg: z.string(),
-  pdfUri: z.string(),
-  createdAt: z.iso.datetime(),
-});
 
 const contentRowSchema = z.object({ signature_data_uri: z.string().nullable(), html: z.string() });
 
