@@ -2,7 +2,7 @@ import { getSoilSymbols } from '../calculation/soilFormulas';
 import { dropNegligibleNeed, exceedsLimit } from '../calculation/thresholds';
 import type { Warning } from '../calculation/warning';
 import { defineFormula, Worksheet } from '../calculation/Worksheet';
-import { SUBSOIL_ATTRIBUTES, type SoilAnalysis, type SoilField } from '../soil/analysis';
+import { SUBSOIL_ATTRIBUTES, type SoilAnalysis, type SoilLayer } from '../soil/analysis';
 import { calculateSoilIndices } from '../soil/calculateSoilIndices';
 import { assessCriterion, MEASURE_INPUTS } from './assessCriterion';
 import type { AssessedCriterion } from './criterion';
@@ -15,7 +15,7 @@ const NO_NEED = defineFormula('gypsumNeed', 'NG = 0', 't/ha');
 
 /** Only clay falls back to the topsoil: the chemistry of two layers is never mixed. */
 function selectLayer({ analysis, subsoil }: GypsumRequest): {
-  layer: SoilField['layer'];
+  layer: SoilLayer;
   values: SoilAnalysis;
 } {
   if (!subsoil || SUBSOIL_ATTRIBUTES.every((attribute) => subsoil[attribute] === undefined)) {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { calcStepSchema } from '../calculation/calcStep';
 import { warningSchema } from '../calculation/warning';
-import type { SoilField, SubsoilAttribute } from '../soil/analysis';
+import type { SoilLayer, SubsoilAttribute } from '../soil/analysis';
 import { assessedCriterionSchema } from './criterion';
 
 const GYPSUM_INDICATIONS = ['indicated', 'notIndicated', 'notAssessed'] as const;
@@ -22,7 +22,7 @@ export interface MissingGypsumInputs {
   status: 'missingInputs';
   missingFields: SubsoilAttribute[];
   /** The layer of all `missingFields`: the chemistry of two layers is never mixed. */
-  layer: SoilField['layer'];
+  layer: SoilLayer;
 }
 
 export type GypsumResult = GypsumNeed | MissingGypsumInputs | { status: 'invalidCec' };

@@ -1,6 +1,6 @@
 import { createRecord } from '../../utils/createRecord';
 import type { LayerEntries, SampleForm } from '../records/editorDraft';
-import type { SoilField } from '../soil/analysis';
+import { SOIL_LAYERS, type SoilField, type SoilLayer } from '../soil/analysis';
 import {
   findUnitMismatches,
   PLAUSIBLE_BOUNDS,
@@ -18,9 +18,6 @@ import { parseLayer } from './entry';
 import { SOIL_FIELDS } from './formFields';
 import { getOtherSystem, getTypedNumber, inferLayerUnits } from './inferLayerUnits';
 
-type Layer = SoilField['layer'];
-const LAYERS = ['topsoil', 'subsoil'] as const;
-
 /** From this sum of typed cations up to 30, a rich soil in cmolc reads like a sandy one in mmolc. */
 const MIN_AMBIGUOUS_SUM = 15;
 
@@ -33,12 +30,12 @@ export interface Reading {
 }
 
 export interface UnitReview {
-  mismatches: (UnitMismatch & { layer: Layer })[];
+  mismatches: (UnitMismatch & { layer: SoilLayer })[];
   /** One correction, none, or one for each system when only the lab sheet can tell which is right. */
   readings: Reading[];
 }
 
-function findCauses(form: SampleForm, layer: Layer) {
+function findCauses(form: SampleForm, layer: SoilLayer) {
   const typedUnits = createRecord(UNIT_ATTRIBUTES, (attribute) => form[layer][attribute]?.unit);
   return findUnitMismatches(parseLayer(form[layer]), typedUnits).map(({ cause }) => cause);
 }
@@ -50,7 +47,7 @@ function sumTypedCations({ Ca, Mg, HAl }: LayerEntries): number {
 }
 
 /** Returns the systems in which a layer's sheet can be, or none when its cations are not in doubt. */
-function findSheetSystems(form: SampleForm, layer: Layer): readonly UnitSystem[] {
+function findSheetSystems(form: SampleForm, layer: SoilLayer): readonly UnitSystem[] {
   const causes = findCauses(form, layer);
   const typedSum = sumTypedCations(form[layer]);
   const { maxCationSum } = PLAUSIBLE_BOUNDS;
@@ -78,7 +75,7 @@ function buildReading(form: SampleForm, sheetSystem: UnitSystem | undefined): Re
       isSubsoilTooHigh ? findSheetSystems(form, 'subsoil')[0] : sheetSystem,
     ),
   };
-  const inferredUnits = createRecord(LAYERS, (layer) =>
+  const inferredUnits = createRecord(SOIL_LAYERS, (layer) =>
     inferLayerUnits(form[layer], findCauses(form, layer), newSystems[layer]),
   );
 
@@ -104,7 +101,7 @@ function buildReading(form: SampleForm, sheetSystem: UnitSystem | undefined): Re
 
 /** Checks both layers for probable unit mistakes, and builds the forms that correct them. */
 export function reviewUnits(form: SampleForm): UnitReview {
-  const mismatches = LAYERS.flatMap((layer) =>
+  const mismatches = SOIL_LAYERS.flatMap((layer) =>
     findCauses(form, layer).map((cause) => ({ layer, cause })),
   );
   const sheetSystems = findSheetSystems(

@@ -7,7 +7,7 @@ import { getValidValue, validateNumber } from '../../utils/validateNumber';
 import type { SampleForm } from '../records/editorDraft';
 import type { Sample } from '../records/sample';
 import { MAX_TEXT_LENGTHS } from '../records/textLimits';
-import type { SoilAnalysis, SoilField } from '../soil/analysis';
+import { SOIL_LAYERS, type SoilAnalysis, type SoilField } from '../soil/analysis';
 import { calculateSoilIndices } from '../soil/calculateSoilIndices';
 import { convertFromCanonical } from '../soil/convertUnit';
 import { MEASUREMENT_LIMITS, SAMPLE_DEPTH_RULE } from '../soil/measurementLimits';
@@ -54,7 +54,7 @@ export function findInputErrors(form: SampleForm, locale: Locale): FormErrors {
   };
   for (const field of SOIL_FIELDS)
     errors[getFieldName(field)] = findEntryError(form, field, locale);
-  for (const layer of ['topsoil', 'subsoil'] as const) {
+  for (const layer of SOIL_LAYERS) {
     if (calculateSoilIndices(parseLayer(form[layer])).cecPh7 === 0) {
       errors[`${layer}.HAl`] = locale.t('soil.checkCec');
     }

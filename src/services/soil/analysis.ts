@@ -25,6 +25,9 @@ export type PhMethod = (typeof PH_METHODS)[number];
 export const P_EXTRACTORS = ['mehlich1', 'resin'] as const;
 export type PExtractor = (typeof P_EXTRACTORS)[number];
 
+export const SOIL_LAYERS = ['topsoil', 'subsoil'] as const;
+export type SoilLayer = (typeof SOIL_LAYERS)[number];
+
 /** Identifies one field of a sample, such as the one that "Add value" opens in the editor. */
 export type SoilField =
   | { layer: 'topsoil'; attribute: SoilAttribute }
