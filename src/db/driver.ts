@@ -1,4 +1,4 @@
-export type SqlValue = string | number | null;
+type SqlValue = string | number | null;
 
 /** One connection to a SQLite database. */
 export interface SqlDriver {

@@ -23,8 +23,9 @@ export function parseDecimal(text: string, options: ParseDecimalOptions = {}): P
   const trimmedText = text.trim();
   if (trimmedText === '') return { status: 'blank' };
   if (options.reachesThousands) {
-    if (THOUSANDS_PATTERN.test(trimmedText))
+    if (THOUSANDS_PATTERN.test(trimmedText)) {
       return { status: 'invalid', reason: 'ambiguousGrouping' };
+    }
     const [, groups, , decimals = ''] = GROUPED_PATTERN.exec(trimmedText) ?? [];
     if (groups) return parseDecimal(`${groups.replace(/\D/g, '')}.${decimals}`);
   }

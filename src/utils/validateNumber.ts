@@ -9,7 +9,7 @@ export interface NumberRule {
   max: number;
 }
 
-export type NumberError =
+type NumberError =
   { reason: ParseErrorReason } | { reason: 'outOfRange'; min: number; max: number };
 
 export type NumberValidation =

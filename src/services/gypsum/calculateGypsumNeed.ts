@@ -30,6 +30,11 @@ function decideIndication(criteria: AssessedCriterion[]): GypsumIndication | 'un
   return criteria.every(({ measurement }) => measurement) ? 'notIndicated' : 'undecided';
 }
 
+function findWarnings(needTha: number, limitTha: number | undefined): Warning[] {
+  if (limitTha === undefined || !exceedsLimit(needTha, limitTha)) return [];
+  return [{ code: 'highGypsumNeed', limitTha }];
+}
+
 export function calculateGypsumNeed(request: GypsumRequest): GypsumResult {
   const method = GYPSUM_METHODS[request.methodId];
   const methodDef = GYPSUM_METHOD_DEFS[request.methodId];
@@ -43,7 +48,6 @@ export function calculateGypsumNeed(request: GypsumRequest): GypsumResult {
     layer === 'subsoil' ? assessCriterion(sheet, criterion) : criterion,
   );
   const indication = layer === 'subsoil' ? decideIndication(criteria) : 'notAssessed';
-  const warnings: Warning[] = [];
 
   if (indication === 'notIndicated') {
     const needTha = sheet.addStep(NO_NEED, { code: 'notIndicated' });
@@ -53,7 +57,7 @@ export function calculateGypsumNeed(request: GypsumRequest): GypsumResult {
       indication,
       criteria,
       calcSteps: sheet.steps,
-      warnings,
+      warnings: [],
     };
   }
 
@@ -67,8 +71,6 @@ export function calculateGypsumNeed(request: GypsumRequest): GypsumResult {
   }
 
   const needTha = dropNegligibleNeed(method.calculateNeed(sheet, request));
-  if (method.warningLimitTha !== undefined && exceedsLimit(needTha, method.warningLimitTha)) {
-    warnings.push({ code: 'highGypsumNeed', limitTha: method.warningLimitTha });
-  }
+  const warnings = findWarnings(needTha, method.warningLimitTha);
   return { status: 'calculated', needTha, indication, criteria, calcSteps: sheet.steps, warnings };
 }

@@ -16,7 +16,7 @@ export const gypsumNeedSchema = z.object({
   calcSteps: z.array(calcStepSchema),
   warnings: z.array(warningSchema),
 });
-export type GypsumNeed = z.infer<typeof gypsumNeedSchema>;
+type GypsumNeed = z.infer<typeof gypsumNeedSchema>;
 
 export interface MissingGypsumInputs {
   status: 'missingInputs';

@@ -77,8 +77,9 @@ export function getFieldText(
 ): string {
   const typedText = form.texts[field];
   if (typedText !== undefined) return typedText;
-  if (field === 'firstPrnt' || field === 'secondPrnt')
+  if (field === 'firstPrnt' || field === 'secondPrnt') {
     return getFieldText(form, 'prnt', formatValue);
+  }
   const initialValue = getInitialValues(form.cropId)[field];
   return initialValue === undefined ? '' : formatValue(initialValue);
 }

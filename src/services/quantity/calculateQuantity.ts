@@ -20,8 +20,8 @@ interface ModeFormula {
   count: number | undefined;
 }
 
-/** Grams per dm³ of soil. It is QC × 0.5 for a 20 cm layer. */
-const RATE = 'QC * 10/layer';
+/** It is QC × 0.5 for a 20 cm layer. */
+const GRAMS_PER_DM3 = 'QC * 10/layer';
 const KG_PER_TONNE = 1000;
 
 /** Each volume already contains its depth, so no mode is scaled by depth a second time. */
@@ -30,7 +30,7 @@ function getModeFormula(geometry: Geometry): ModeFormula {
     case 'pit':
       return {
         sizes: { L: geometry.lengthDm, W: geometry.widthDm, D: geometry.depthDm },
-        doseExpression: `${RATE} * L * W * D`,
+        doseExpression: `${GRAMS_PER_DM3} * L * W * D`,
         doseUnit: 'g/pit',
         count: geometry.pitCount,
       };
@@ -39,14 +39,14 @@ function getModeFormula(geometry: Geometry): ModeFormula {
       return {
         sizes: { W: geometry.widthDm, D: geometry.depthDm },
         // One metre of furrow is 10 dm long.
-        doseExpression: `${RATE} * W * ${geometry.mode === 'furrowTri' ? 'D/2' : 'D'} * 10`,
+        doseExpression: `${GRAMS_PER_DM3} * W * ${geometry.mode === 'furrowTri' ? 'D/2' : 'D'} * 10`,
         doseUnit: 'g/m',
         count: geometry.furrowLengthM,
       };
     case 'plant':
       return {
         sizes: { crown: geometry.crownAreaDm2, D: geometry.depthDm },
-        doseExpression: `${RATE} * crown * D`,
+        doseExpression: `${GRAMS_PER_DM3} * crown * D`,
         doseUnit: 'g/plant',
         count: geometry.plantCount,
       };
@@ -86,10 +86,12 @@ export function calculateQuantity(request: QuantityRequest): QuantityResult {
     return { dose, totalProductKg: addTotalStep(sheet, doseUnit, limestoneNumber) };
   }
 
-  function calculateShare(number: 1 | 2): ProductAmount {
-    const equation = `dose${number} = dose * QC${number}/QC`;
-    const dose = sheet.addStep(defineFormula(`limestone${number}Dose`, equation, doseUnit));
-    return addTotal(dose, number);
+  function calculateShare(limestoneNumber: 1 | 2): ProductAmount {
+    const equation = `dose${limestoneNumber} = dose * QC${limestoneNumber}/QC`;
+    const dose = sheet.addStep(
+      defineFormula(`limestone${limestoneNumber}Dose`, equation, doseUnit),
+    );
+    return addTotal(dose, limestoneNumber);
   }
 
   const dose = sheet.addStep(defineFormula('dose', `dose = ${doseExpression}`, doseUnit));

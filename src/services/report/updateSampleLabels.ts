@@ -11,8 +11,9 @@ export function updateSampleLabels<Stored extends Recommendation>(
   recommendation: Stored,
   currentSample: Sample | undefined,
 ): Stored {
-  if (!currentSample || isBasedOnEarlierValues(recommendation, currentSample))
+  if (!currentSample || isBasedOnEarlierValues(recommendation, currentSample)) {
     return recommendation;
+  }
   const { code, customerName, location, sampledAt } = currentSample;
   const sample = { ...recommendation.inputs.sample, code, customerName, location, sampledAt };
   return { ...recommendation, inputs: { ...recommendation.inputs, sample } };

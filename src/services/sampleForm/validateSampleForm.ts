@@ -52,8 +52,9 @@ export function findInputErrors(form: SampleForm, locale: Locale): FormErrors {
     sampledAt: form.sampledAt > getToday() ? locale.t('editor.error.futureDate') : undefined,
     depthText: formatNumberError(validateNumber(form.depthText, SAMPLE_DEPTH_RULE), locale, 'cm'),
   };
-  for (const field of SOIL_FIELDS)
+  for (const field of SOIL_FIELDS) {
     errors[getFieldName(field)] = findEntryError(form, field, locale);
+  }
   for (const layer of SOIL_LAYERS) {
     if (calculateSoilIndices(parseLayer(form[layer])).cecPh7 === 0) {
       errors[`${layer}.HAl`] = locale.t('soil.checkCec');

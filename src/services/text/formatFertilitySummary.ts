@@ -14,13 +14,15 @@ function formatRanking(
 ): string {
   const { t } = locale;
   const symbols = { critical: formatSymbols(critical, locale), poor: formatSymbols(poor, locale) };
-  if (critical.length === 0)
+  if (critical.length === 0) {
     return t('fertigram.summary.poor', { count: poor.length, attributes: symbols.poor });
-  if (poor.length === 0)
+  }
+  if (poor.length === 0) {
     return t('fertigram.summary.critical', {
       count: critical.length,
       attributes: symbols.critical,
     });
+  }
   return t('fertigram.summary.ranking', { count: critical.length, ...symbols });
 }
 

@@ -34,6 +34,7 @@ export function formatGeometry(geometry: Geometry, { t, formatNumber }: Locale):
 export function formatExtent(geometry: Geometry, { t, formatNumber }: Locale): string | undefined {
   const formatCount = (noun: 'pit' | 'plant' | 'furrow' | 'area', count: number | undefined) => {
     if (count === undefined) return undefined;
+    // i18next's plural rules would make 1.5 singular in Portuguese.
     const form = count === 1 ? 'one' : 'other';
     return t(`calculation.extent.${noun}.${form}`, { amount: formatNumber(count) });
   };

@@ -31,17 +31,15 @@ export interface FormattedOutcome {
 }
 
 function formatFigure(
-  label: string,
-  amount: number,
-  shareAmounts: readonly number[] = [],
-  formatAmount: (amount: number) => FormattedValue,
-  { t }: Locale,
+  { label, amount, shareAmounts = [] }: { label: string; amount: number; shareAmounts?: number[] },
+  formatAmount: (amount: number, locale: Locale) => FormattedValue,
+  locale: Locale,
 ): Figure {
   const shares = shareAmounts.map((shareAmount, index) => ({
-    name: t('calculation.limestone', { number: index + 1 }),
-    value: formatAmount(shareAmount),
+    name: locale.t('calculation.limestone', { number: index + 1 }),
+    value: formatAmount(shareAmount, locale),
   }));
-  return { label, value: formatAmount(amount), shares };
+  return { label, value: formatAmount(amount, locale), shares };
 }
 
 function formatLimingNeed(
@@ -58,26 +56,30 @@ function formatLimingNeed(
       : t('report.outcome.needAtPrnt', { layer, prnt: formatNumber(prnt) });
   // With a quantity, the dose and the total list the shares.
   const shareAmounts = needTha === 0 || quantity ? [] : limestoneDosesTha;
-  return formatFigure(label, needTha, shareAmounts, (tha) => formatNeed(tha, locale), locale);
+  return formatFigure({ label, amount: needTha, shareAmounts }, formatNeed, locale);
 }
 
 function formatQuantities({ quantity }: LimingRecommendation, locale: Locale): Figure[] {
   if (!quantity) return [];
   const { geometry, dose, doseUnit, totalProductKg, limestoneShares } = quantity;
   const doseFigure = formatFigure(
-    locale.t('report.outcome.dose', { geometry: formatGeometry(geometry, locale) }),
-    dose,
-    limestoneShares?.map((share) => share.dose),
+    {
+      label: locale.t('report.outcome.dose', { geometry: formatGeometry(geometry, locale) }),
+      amount: dose,
+      shareAmounts: limestoneShares?.map((share) => share.dose),
+    },
     (amount) => formatDose(amount, doseUnit, locale),
     locale,
   );
   const extent = formatExtent(geometry, locale);
   if (totalProductKg === undefined || extent === undefined) return [doseFigure];
   const totalFigure = formatFigure(
-    locale.t('report.outcome.total', { extent }),
-    totalProductKg,
-    limestoneShares?.flatMap((share) => share.totalProductKg ?? []),
-    (kg) => formatTotal(kg, locale),
+    {
+      label: locale.t('report.outcome.total', { extent }),
+      amount: totalProductKg,
+      shareAmounts: limestoneShares?.flatMap((share) => share.totalProductKg ?? []),
+    },
+    formatTotal,
     locale,
   );
   return [doseFigure, totalFigure];

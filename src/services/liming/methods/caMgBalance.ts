@@ -40,8 +40,9 @@ function findInvalidTargets(sheet: Worksheet): InvalidTargets | undefined {
   if (exceedsLimit(sheet.getValue('CaPct') + sheet.getValue('MgPct') + kSaturationPct, 100)) {
     return { status: 'invalidTargets', reason: 'saturationSum', kSaturationPct };
   }
-  const limestoneIndex = [1, 2].findIndex((number) => {
-    const oxidePct = sheet.getValue(`CaO${number}`) + sheet.getValue(`MgO${number}`);
+  const limestoneIndex = [1, 2].findIndex((limestoneNumber) => {
+    const oxidePct =
+      sheet.getValue(`CaO${limestoneNumber}`) + sheet.getValue(`MgO${limestoneNumber}`);
     return !exceedsLimit(oxidePct, 0) || exceedsLimit(oxidePct, 100);
   });
   if (limestoneIndex === -1) return undefined;
