@@ -15,8 +15,11 @@ test('zero has a visible bar', () => {
   expect(measureBar('Al', { Al: 0 })).toBeGreaterThan(0.02);
 });
 
-test('the pH track runs from 3 to 9', () => {
+test('the pH track starts at 3', () => {
   expect(measureBar('pH', { pH: 3.75, pHMethod: 'water' })).toBeCloseTo(0.1);
+});
+
+test('the pH track ends at 9', () => {
   expect(measureBar('pH', { pH: 8, pHMethod: 'water' })).toBeCloseTo(0.9);
 });
 

@@ -100,6 +100,14 @@ describe('product', () => {
     ]);
   });
 
+  test('the balance calculates with the form’s PRNT for a limestone without its own', () => {
+    const texts = { ...LIMESTONE_TEXTS, prnt: '70', secondPrnt: '90' };
+
+    const { limestones } = buildInputs({ methodId: 'caMgBalance', texts }).request;
+
+    expect(limestones).toMatchObject([{ prnt: 70 }, { prnt: 90 }]);
+  });
+
   test('one invalid limestone value blocks the balance', () => {
     const texts = { ...LIMESTONE_TEXTS, secondMgoPct: '180' };
 
@@ -119,12 +127,4 @@ describe('selectCrop', () => {
   test('a manual target keeps what was typed', () => {
     expect(selectCrop(editedForm, undefined)).toEqual({ ...editedForm, cropId: undefined });
   });
-});
-
-test('the balance calculates with the form’s PRNT for a limestone without its own', () => {
-  const texts = { ...LIMESTONE_TEXTS, prnt: '70', secondPrnt: '90' };
-
-  const { limestones } = buildInputs({ methodId: 'caMgBalance', texts }).request;
-
-  expect(limestones).toMatchObject([{ prnt: 70 }, { prnt: 90 }]);
 });

@@ -17,7 +17,7 @@ function getReading(form, system) {
   return reviewUnits(form).readings.find(({ sheetSystem }) => sheetSystem === system);
 }
 
-function getTrueAnalysis({ texts, units }) {
+function getExpectedAnalysis({ texts, units }) {
   return parseLayer(typeForm({ topsoil: texts, units }).topsoil);
 }
 
@@ -28,7 +28,9 @@ test.each(LAB_SAMPLES)('$id, typed in its own units, passes', ({ texts, units })
 test.each(LAB_SAMPLES)(
   '$id, typed into the default fields, is corrected to its true values',
   (sample) => {
-    expect(getCorrectedLayer(typeForm({ topsoil: sample.texts }))).toEqual(getTrueAnalysis(sample));
+    expect(getCorrectedLayer(typeForm({ topsoil: sample.texts }))).toEqual(
+      getExpectedAnalysis(sample),
+    );
   },
 );
 
@@ -36,7 +38,7 @@ describe.each(MMOLC_SAMPLES)('$id, typed into the cmolc fields', (sample) => {
   const form = typeForm({ topsoil: sample.texts });
 
   test('is still corrected after converting to mmolc', () => {
-    expect(getCorrectedLayer(convertToUnits(form, MMOLC))).toEqual(getTrueAnalysis(sample));
+    expect(getCorrectedLayer(convertToUnits(form, MMOLC))).toEqual(getExpectedAnalysis(sample));
   });
 
   test('passes after switching to mmolc and keeping the numbers', () => {
@@ -55,7 +57,7 @@ describe.each(MMOLC_SAMPLES)('$id, typed into the cmolc fields', (sample) => {
 test.each(CMOLC_SAMPLES)(
   '$id, typed into the mmolc fields, gets its true cations back',
   (sample) => {
-    const { K, Ca, Mg, Al, HAl } = getTrueAnalysis(sample);
+    const { K, Ca, Mg, Al, HAl } = getExpectedAnalysis(sample);
 
     const { form } = getReading(typeForm({ topsoil: sample.texts, units: MMOLC }), 'cmolc/dm3');
 

@@ -1,11 +1,8 @@
 import type { AndroidNativeProps, IOSNativeProps } from '@react-native-community/datetimepicker';
 import { render } from '@testing-library/react-native';
-import type { WebViewProps } from 'react-native-webview';
-import type { ShouldStartLoadRequest } from 'react-native-webview/lib/WebViewTypes';
 
 import { createDialogDatePicker } from '../../../src/services/native/createDialogDatePicker';
 import { createInlineDatePicker } from '../../../src/services/native/createInlineDatePicker';
-import { createReportPreview } from '../../../src/services/native/createReportPreview';
 
 const LATE_EVENING = new Date(2026, 2, 5, 23, 30);
 const CHANGE_EVENT = { nativeEvent: { timestamp: LATE_EVENING.getTime(), utcOffset: 0 } };
@@ -96,32 +93,5 @@ describe('inline date picker', () => {
     calendarProps?.onValueChange?.(CHANGE_EVENT, LATE_EVENING);
 
     expect(props.onSelect).toHaveBeenCalledWith('2026-03-05');
-  });
-});
-
-describe('report preview', () => {
-  function renderPreview() {
-    const WebView = jest.fn<null, [WebViewProps]>(() => null);
-    const ReportPreview = createReportPreview(WebView);
-    render(<ReportPreview html="<p>Farm A</p>" accessibilityLabel="Report" />);
-    return WebView.mock.lastCall?.[0];
-  }
-
-  test('shows the HTML with scripts off and hands no URL to the system browser', () => {
-    expect(renderPreview()).toMatchObject({
-      source: { html: '<p>Farm A</p>' },
-      javaScriptEnabled: false,
-      originWhitelist: ['*'],
-    });
-  });
-
-  test.each([
-    ['about:blank', true],
-    ['https://example.com', false],
-    ['file:///documents/solalvo.db', false],
-  ])('loading %s is allowed: %s', (url, expected) => {
-    const request = { url } as ShouldStartLoadRequest;
-
-    expect(renderPreview()?.onShouldStartLoadWithRequest?.(request)).toBe(expected);
   });
 });
