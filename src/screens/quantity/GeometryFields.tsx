@@ -9,7 +9,8 @@ import {
   MODE_FIELDS,
   type QuantityField,
 } from '../../services/quantity/quantityFields';
-import { fitsOnlyInUnit, validateField } from '../../services/quantity/quantityForm';
+import { validateField } from '../../services/quantity/quantityForm';
+import { fitsOnlyInUnit } from '../../services/quantity/switchUnit';
 import { formatNumberError } from '../../utils/i18n/formatNumberError';
 import type { Locale } from '../../utils/i18n/locale';
 import { useLocale } from '../../utils/i18n/useLocale';

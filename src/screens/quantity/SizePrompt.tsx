@@ -4,7 +4,8 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 import { FIELD_DEFS, MODE_FIELDS } from '../../services/quantity/quantityFields';
-import { fitsOnlyInUnit, validateField } from '../../services/quantity/quantityForm';
+import { validateField } from '../../services/quantity/quantityForm';
+import { fitsOnlyInUnit } from '../../services/quantity/switchUnit';
 import { useLocale } from '../../utils/i18n/useLocale';
 import type { QuantityFormState } from './useQuantityForm';
 

@@ -1,13 +1,13 @@
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { FIELD_DEFS, type QuantityField } from '../../services/quantity/quantityFields';
+import type { QuantityForm } from '../../services/quantity/quantityForm';
 import {
   isCrownLikelyInSquareMetres,
   listConvertedFields,
   relabelUnit,
   undoConversion,
-  type QuantityForm,
-} from '../../services/quantity/quantityForm';
+} from '../../services/quantity/switchUnit';
 import { formatList } from '../../utils/i18n/formatList';
 import type { Locale } from '../../utils/i18n/locale';
 import { useLocale } from '../../utils/i18n/useLocale';

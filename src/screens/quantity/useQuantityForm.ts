@@ -12,9 +12,9 @@ import {
   createQuantityForm,
   findBlockingField,
   setFieldText,
-  switchUnit,
   type QuantityForm,
 } from '../../services/quantity/quantityForm';
+import { switchUnit } from '../../services/quantity/switchUnit';
 import { usePreferenceActions, usePreferences } from '../../store/hooks';
 import { createRecord } from '../../utils/createRecord';
 import { useLocale } from '../../utils/i18n/useLocale';

@@ -1,13 +1,15 @@
 import {
   createQuantityForm,
   findBlockingField,
-  listConvertedFields,
   readValues,
   setFieldText,
-  switchUnit,
-  undoConversion,
   validateField,
 } from '../../../src/services/quantity/quantityForm';
+import {
+  listConvertedFields,
+  switchUnit,
+  undoConversion,
+} from '../../../src/services/quantity/switchUnit';
 
 function buildForm(mode, texts, units = {}) {
   const form = createQuantityForm(mode, 20);
