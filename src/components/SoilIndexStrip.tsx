@@ -1,7 +1,6 @@
-import { memo } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { SoilIndices } from '../services/soil/calculateSoilIndices';
 import type { UnitPrefs } from '../services/soil/units';
 import { formatSoilIndex } from '../services/text/formatSoilValue';
 import { useLocale } from '../utils/i18n/useLocale';
@@ -9,7 +8,7 @@ import { Text } from './Text';
 import { SPACING } from './theme/metrics';
 
 const DISPLAYED_INDICES = ['sumOfBases', 'cecPh7', 'baseSaturationPct', 'alSaturationPct'] as const;
-type DisplayedIndex = (typeof DISPLAYED_INDICES)[number];
+export type DisplayedIndex = (typeof DISPLAYED_INDICES)[number];
 
 /** The four columns share one line, which has no room for larger text. */
 const MAX_FONT_SCALE = 1.2;
@@ -20,35 +19,38 @@ const PERCENT_SIGN = (
   </Text>
 );
 
-const IndexLabel = memo(function IndexLabel({
-  index,
-  unit,
-}: {
+interface SoilIndexValueProps {
   index: DisplayedIndex;
-  unit: string;
-}) {
-  const { t } = useLocale();
-  const symbol = t(index === 'cecPh7' ? 'soil.cec' : `soil.symbol.${index}`);
-  return (
-    <Text variant="small" color="textSecondaryOnInverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {unit === '%' ? symbol : `${symbol} ${unit.replace('/dm³', '')}`}
-    </Text>
-  );
-});
-
-interface SoilIndexStripProps {
-  indices: SoilIndices;
+  value: number | undefined;
   unitPrefs: UnitPrefs;
 }
 
+export function SoilIndexValue({ index, value, unitPrefs }: SoilIndexValueProps) {
+  const locale = useLocale();
+  const formatted =
+    value === undefined ? undefined : formatSoilIndex(index, value, unitPrefs, locale);
+  return (
+    <Text variant="metric" color="textOnInverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      {formatted?.text ?? '–'}
+      {formatted?.unit === '%' && PERCENT_SIGN}
+    </Text>
+  );
+}
+
+interface SoilIndexStripProps {
+  unitPrefs: UnitPrefs;
+  /** Returns a `SoilIndexValue`. A value that changes then renders without the strip. */
+  renderValue(index: DisplayedIndex): ReactNode;
+}
+
 /** SB, T, V and m on an inverse surface, in the units of the lab sheet. */
-export function SoilIndexStrip({ indices, unitPrefs }: SoilIndexStripProps) {
+export function SoilIndexStrip({ unitPrefs, renderValue }: SoilIndexStripProps) {
   const locale = useLocale();
   return (
     <View style={styles.strip}>
       {DISPLAYED_INDICES.map((index) => {
-        const value = indices[index];
-        const { text, unit } = formatSoilIndex(index, value ?? 0, unitPrefs, locale);
+        const symbol = locale.t(index === 'cecPh7' ? 'soil.cec' : `soil.symbol.${index}`);
+        const { unit } = formatSoilIndex(index, 0, unitPrefs, locale);
         return (
           <View
             key={index}
@@ -56,11 +58,14 @@ export function SoilIndexStrip({ indices, unitPrefs }: SoilIndexStripProps) {
             testID={`index-${index}`}
             style={unit === '%' ? styles.cell : styles.wideCell}
           >
-            <IndexLabel index={index} unit={unit} />
-            <Text variant="metric" color="textOnInverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {value === undefined ? '–' : text}
-              {value !== undefined && unit === '%' && PERCENT_SIGN}
+            <Text
+              variant="small"
+              color="textSecondaryOnInverse"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {unit === '%' ? symbol : `${symbol} ${unit.replace('/dm³', '')}`}
             </Text>
+            {renderValue(index)}
           </View>
         );
       })}

@@ -13,6 +13,7 @@ import {
   findSaveErrors,
   parseTopsoil,
 } from '../services/sampleForm/validateSampleForm';
+import { calculateSoilIndices } from '../services/soil/calculateSoilIndices';
 import { createId } from '../utils/createId';
 import type { Locale } from '../utils/i18n/locale';
 import type { Stores } from './loadStores';
@@ -49,6 +50,7 @@ function deriveState(session: EditorSession, locale: Locale) {
     hasChanges: JSON.stringify(form) !== JSON.stringify(initialForm),
     errors: isSubmitted ? findSaveErrors(form, locale) : findInputErrors(form, locale),
     layers,
+    indices: calculateSoilIndices(layers.topsoil),
     fertility: classifyFertility(layers.topsoil),
   };
 }

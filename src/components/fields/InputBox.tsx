@@ -1,5 +1,12 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { Platform, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  TextInput,
+  View,
+  type StyleProp,
+  type TextInputProps,
+  type ViewStyle,
+} from 'react-native';
 
 import { Text } from '../Text';
 import { createStyles } from '../theme/createStyles';
@@ -27,6 +34,7 @@ export interface InputBoxProps extends Pick<
   leading?: ReactNode;
   /** A `UnitSelector` or an `IconButton`. */
   trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
 }
 
 export function InputBox({
@@ -37,6 +45,7 @@ export function InputBox({
   unit,
   leading,
   trailing,
+  style,
   enterKeyHint = 'done',
   ...inputProps
 }: InputBoxProps) {
@@ -54,30 +63,33 @@ export function InputBox({
         isFocused && boxStyles.focused,
         isInvalid && boxStyles.invalid,
         inputProps.editable === false && styles.readOnly,
+        style,
       ]}
     >
       {leading ? <View style={styles.leading}>{leading}</View> : null}
-      <TextInput
-        aria-label={label}
-        accessibilityHint={unit}
-        inputMode={inputMode}
-        enterKeyHint={hasReturnKey ? enterKeyHint : undefined}
-        submitBehavior={enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit'}
-        autoComplete="off"
-        autoCorrect={false}
-        maxFontSizeMultiplier={getMaxFontScale(FONT_SIZE)}
-        placeholderTextColor={colors.textSecondary}
-        selectionColor={Platform.select({ ios: colors.primary })}
-        underlineColorAndroid="transparent"
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[
-          styles.input,
-          isNumeric && styles.numericInput,
-          textAlign === 'right' && styles.rightAligned,
-        ]}
-        {...inputProps}
-      />
+      <View style={styles.inputArea}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={unit}
+          inputMode={inputMode}
+          enterKeyHint={hasReturnKey ? enterKeyHint : undefined}
+          submitBehavior={enterKeyHint === 'next' ? 'submit' : 'blurAndSubmit'}
+          autoComplete="off"
+          autoCorrect={false}
+          maxFontSizeMultiplier={getMaxFontScale(FONT_SIZE)}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={Platform.select({ ios: colors.primary })}
+          underlineColorAndroid="transparent"
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            styles.input,
+            isNumeric && styles.numericInput,
+            textAlign === 'right' && styles.rightAligned,
+          ]}
+          {...inputProps}
+        />
+      </View>
       {unit !== undefined && (
         <Text aria-hidden variant="caption" color="textSecondary" style={styles.unit}>
           {unit}
@@ -89,12 +101,17 @@ export function InputBox({
 }
 
 const useStyles = createStyles((colors) => ({
+  // Tall enough for one line at the largest font scale.
+  inputArea: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignSelf: 'stretch' },
   input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: MIN_TOUCH_SIZE,
+    // With a size that does not depend on its text, a keystroke needs no layout of the form.
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
     paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 0,
     fontFamily: FONTS.regular,
     fontSize: FONT_SIZE,
     color: colors.textPrimary,

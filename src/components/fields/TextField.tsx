@@ -3,7 +3,7 @@ import { InputBox, type InputBoxProps } from './InputBox';
 import { useDebouncedError } from './useDebouncedError';
 
 export type TextFieldProps = FieldProps &
-  Omit<InputBoxProps, 'isInvalid'> & {
+  Omit<InputBoxProps, 'isInvalid' | 'style'> & {
     /** For a label that repeats on the screen. */
     accessibilityLabel?: string;
   };

@@ -10,7 +10,7 @@ import type { Option } from '../option';
 import { Sheet } from '../overlays/Sheet';
 import { Text } from '../Text';
 import { createStyles } from '../theme/createStyles';
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 import { FONTS } from '../theme/typography';
 import { Touchable } from '../Touchable';
 
@@ -96,6 +96,8 @@ const useStyles = createStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'stretch',
     justifyContent: 'center',
+    borderTopRightRadius: RADII.input - 1,
+    borderBottomRightRadius: RADII.input - 1,
     backgroundColor: colors.background,
   },
   selectedUnit: {

@@ -7,13 +7,11 @@ export const useBoxStyles = createStyles((colors) => ({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    overflow: 'hidden',
     borderRadius: RADII.input,
     borderWidth: 1,
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
-    // Only the outline's colour may change: iOS reparents the box's children when its width does,
-    // which takes the focus from the input.
+    // With a colour, the outline thickens the border without moving the content.
     outlineColor: 'transparent',
     outlineStyle: 'solid',
     outlineWidth: 1,

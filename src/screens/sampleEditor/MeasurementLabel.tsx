@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 2,
   },
-  sizer: { height: 0, opacity: 0, overflow: 'hidden', marginBottom: -2 },
+  sizer: { height: 0, color: 'transparent', marginBottom: -2 },
 });

@@ -60,6 +60,7 @@ function MeasurementInput({ field, isInvalid }: { field: SoilField; isInvalid: b
       isInvalid={isInvalid}
       onChangeText={(text) => actions.updateForm((form) => setEntryText(form, field, text))}
       trailing={attribute !== 'pH' && <AttributeUnit attribute={attribute} name={label} />}
+      style={styles.input}
     />
   );
 }
@@ -70,9 +71,7 @@ export function MeasurementRow({ field }: { field: SoilField }) {
     <View style={styles.field}>
       <View style={styles.row}>
         <MeasurementLabel field={field} />
-        <View style={styles.input}>
-          <MeasurementInput field={field} isInvalid={error !== undefined} />
-        </View>
+        <MeasurementInput field={field} isInvalid={error !== undefined} />
       </View>
       {error !== undefined && <FieldError message={error} />}
     </View>

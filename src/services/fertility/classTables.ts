@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { roundToDecimals } from '../../utils/roundNumber';
+import { exceedsLimit } from '../calculation/thresholds';
 import { PH_METHODS } from '../soil/analysis';
 import classTablesJson from './classTables.json';
 import { FERTILITY_ATTRIBUTES } from './fertilityAttribute';
@@ -53,19 +53,16 @@ export const CLASS_TABLES = z
   .parse(classTablesJson);
 
 /** A computed V of 60.00000000000001 belongs to the class that ends at 60. */
-const roundForComparison = (value: number) => roundToDecimals(value, 9);
-
 export function findClassIndex(value: number, table: ClassTable): ClassIndex {
-  const roundedValue = roundForComparison(value);
   const [firstLimit, secondLimit, thirdLimit, fourthLimit] = table.limits;
-  if (roundedValue > fourthLimit) return 4;
-  if (roundedValue > thirdLimit) return 3;
-  if (roundedValue > secondLimit) return 2;
-  if (roundedValue === firstLimit) return table.isFirstLimitExclusive ? 1 : 0;
-  return roundedValue > firstLimit ? 1 : 0;
+  if (exceedsLimit(value, fourthLimit)) return 4;
+  if (exceedsLimit(value, thirdLimit)) return 3;
+  if (exceedsLimit(value, secondLimit)) return 2;
+  if (table.isFirstLimitExclusive) return exceedsLimit(firstLimit, value) ? 0 : 1;
+  return exceedsLimit(value, firstLimit) ? 1 : 0;
 }
 
 /** Returns the row that `value` falls in, or undefined when `value` is above the last row. */
 export function findRow<Row extends { upTo: number }>(rows: Row[], value: number): Row | undefined {
-  return rows.find(({ upTo }) => roundForComparison(value) <= upTo);
+  return rows.find(({ upTo }) => !exceedsLimit(value, upTo));
 }

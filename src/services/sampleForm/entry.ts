@@ -48,8 +48,9 @@ export function formatEntry(
   displayUnit: Unit | undefined,
   { formatInput }: Formatters,
 ): string {
+  if (!entry || entry.unit === displayUnit) return entry?.text ?? '';
   const result = parseEntry(attribute, entry);
-  if (result.status !== 'valid' || entry?.unit === displayUnit) return entry?.text ?? '';
+  if (result.status !== 'valid') return entry.text;
   const displayValue = removeFloatNoise(convertFromCanonical(attribute, result.value, displayUnit));
   return formatInput(roundToSignificantDigits(displayValue, CONVERTED_DIGIT_COUNT));
 }

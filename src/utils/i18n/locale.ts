@@ -25,6 +25,9 @@ const i18n = createInstance();
 void i18n.init({
   initAsync: false,
   lng: 'en',
+  // Both catalogues are complete and have one namespace, so a lookup can skip these searches.
+  fallbackLng: false,
+  nsSeparator: false,
   resources: { en: { translation: en }, pt: { translation: pt } },
   // React renders text literally, and the report escapes every value that it prints.
   interpolation: { escapeValue: false },
