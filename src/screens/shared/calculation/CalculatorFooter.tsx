@@ -3,8 +3,10 @@ import Check from 'lucide-react-native/icons/check';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../../components/Button';
+import { useDebouncedError } from '../../../components/fields/useDebouncedError';
 import { SaveErrorNotice } from '../../../components/SaveErrorNotice';
 import { Text } from '../../../components/Text';
+import type { Locale } from '../../../utils/i18n/locale';
 import { useLocale } from '../../../utils/i18n/useLocale';
 import type { Blocker } from './blocker';
 
@@ -15,16 +17,20 @@ interface CalculatorFooterProps {
   onPress(): void;
 }
 
+function formatReason({ isFormIncomplete, message, title }: Blocker, { t }: Locale): string {
+  return isFormIncomplete ? message : t('calculator.blockedAction', { reason: title });
+}
+
 export function CalculatorFooter({ action, blocker, saveState, onPress }: CalculatorFooterProps) {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
+  const reason = useDebouncedError(blocker && formatReason(blocker, locale));
   return (
     <>
       {action === 'save' && saveState.hasFailed && <SaveErrorNotice />}
-      {blocker && (
+      {reason !== undefined && (
         <Text variant="caption" color="textSecondary" style={styles.reason}>
-          {blocker.isFormIncomplete
-            ? blocker.message
-            : t('calculator.blockedAction', { reason: blocker.title })}
+          {reason}
         </Text>
       )}
       <Button
