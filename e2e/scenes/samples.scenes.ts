@@ -118,6 +118,11 @@ defineScene('sample-detail-incomplete', (context) => openDetail(context, incompl
 
 defineScene('sample-detail-empty', (context) => openDetail(context, buildSample({ analysis: {} })));
 
+defineScene('calculate-long-names', async ({ page, app, t }) => {
+  await app.open({ samples: [longNamedSample] });
+  await page.getByRole('tab', { name: t('common.tabs.calculate') }).click();
+});
+
 defineScene('sample-detail-long-names', (context) =>
   openDetail(context, longNamedSample, longNamedHistory),
 );

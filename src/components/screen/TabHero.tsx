@@ -41,7 +41,13 @@ export function TabHero({ title, trailing }: TabHeroProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm, paddingTop: SPACING.md },
-  titles: { flex: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: SPACING.sm,
+    paddingTop: SPACING.md,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -21,13 +21,13 @@ export function CalculateScreen({ route }: ScreenProps<'Calculate'>) {
 
   const layout: CalculatorLayout = {
     header: <HeaderSurface isInverse>{null}</HeaderSurface>,
-    hero: <TabHero title={t('common.tabs.calculate')} />,
-    selectors: (
-      <>
-        {sample && <SampleSelector sample={sample} />}
-        <KindSelector kind={kind} />
-      </>
+    hero: (
+      <TabHero
+        title={t('common.tabs.calculate')}
+        trailing={sample && <SampleSelector sample={sample} />}
+      />
     ),
+    kindSelector: <KindSelector kind={kind} />,
   };
 
   const resetKey = route.params?.resetKey;

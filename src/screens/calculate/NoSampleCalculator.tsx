@@ -42,7 +42,7 @@ export function NoSampleCalculator({
   kind,
   header,
   hero,
-  selectors,
+  kindSelector,
 }: CalculatorLayout & { kind: Calculation['kind'] }) {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -58,7 +58,7 @@ export function NoSampleCalculator({
         />
       }
     >
-      {selectors}
+      {kindSelector}
       {kind === 'liming' ? (
         <LimingTarget />
       ) : (

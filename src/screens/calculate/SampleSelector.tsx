@@ -1,8 +1,14 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
+import { View } from 'react-native';
 
-import { SelectField } from '../../components/fields/SelectField';
+import { Icon } from '../../components/Icon';
 import { Sheet } from '../../components/overlays/Sheet';
 import { RadioList } from '../../components/RadioList';
+import { Text } from '../../components/Text';
+import { createStyles } from '../../components/theme/createStyles';
+import { RADII, SPACING } from '../../components/theme/metrics';
+import { Touchable } from '../../components/Touchable';
 import type { Sample } from '../../services/records/sample';
 import { usePreferenceActions, useSamples } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
@@ -11,8 +17,10 @@ function joinLabels(...labels: string[]): string {
   return labels.filter(Boolean).join(' · ');
 }
 
+/** The calculated sample, on the tab's inverse header. */
 export function SampleSelector({ sample }: { sample: Sample }) {
   const { t, formatDate } = useLocale();
+  const styles = useStyles();
   const samples = useSamples((state) => state.samples);
   const { updatePreferences } = usePreferenceActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -24,11 +32,22 @@ export function SampleSelector({ sample }: { sample: Sample }) {
 
   return (
     <>
-      <SelectField
-        label={t('calculator.sample')}
-        value={joinLabels(sample.code, sample.customerName)}
+      <Touchable
+        role="button"
+        aria-label={`${t('calculator.sample')}: ${joinLabels(sample.code, sample.customerName)}`}
         onPress={() => setIsSheetOpen(true)}
-      />
+        style={styles.button}
+      >
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" color="textOnInverse">
+            {sample.code}
+          </Text>
+          <Text variant="small" color="textSecondaryOnInverse" numberOfLines={2}>
+            {sample.customerName || formatDate(sample.sampledAt)}
+          </Text>
+        </View>
+        <Icon icon={ChevronDown} size={18} color="accent" />
+      </Touchable>
       {isSheetOpen && (
         <Sheet title={t('calculator.chooseSample')} onClose={() => setIsSheetOpen(false)}>
           <RadioList
@@ -46,3 +65,17 @@ export function SampleSelector({ sample }: { sample: Sample }) {
     </>
   );
 }
+
+const useStyles = createStyles((colors) => ({
+  button: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.input,
+    backgroundColor: colors.trackOnInverse,
+  },
+  labels: { flexShrink: 1 },
+}));

@@ -29,7 +29,7 @@ export function GypsumCalculator({
   sample,
   header,
   hero,
-  selectors,
+  kindSelector,
 }: CalculatorLayout & { sample: Sample }) {
   const locale = useLocale();
   const { t } = locale;
@@ -67,7 +67,7 @@ export function GypsumCalculator({
         />
       }
     >
-      {selectors}
+      {kindSelector}
       <GypsumResultCard sample={sample} methodId={methodId} outcome={outcome} />
       {!sample.subsoil && <EstimateNotice sampleId={sample.id} />}
       <MethodList

@@ -57,7 +57,7 @@ export function LimingCalculator({
   sample,
   header,
   hero,
-  selectors,
+  kindSelector,
 }: CalculatorLayout & { sample: Sample }) {
   const { fieldProps } = useFieldFocus(LIMING_FIELDS);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
@@ -70,7 +70,7 @@ export function LimingCalculator({
           summary={isKeyboardVisible && <LimingSummary />}
           footer={<LimingFooter />}
         >
-          {selectors}
+          {kindSelector}
           <LimingContent sample={sample} />
         </Screen>
       </LimingStateProvider>

@@ -5,5 +5,5 @@ export interface CalculatorLayout {
   header: ReactNode;
   hero?: ReactNode;
   /** Rendered above the result. */
-  selectors?: ReactNode;
+  kindSelector?: ReactNode;
 }
