@@ -114,3 +114,11 @@ export function reviewUnits(form: SampleForm): UnitReview {
   const reading = buildReading(form, sheetSystems[0]);
   return { mismatches, readings: reading.changedFields.length > 0 ? [reading] : [] };
 }
+
+/** Returns the review of a chosen reading, or `undefined` when it needs no second question. */
+export function reviewReading({ form, changedFields }: Reading): UnitReview | undefined {
+  const review = reviewUnits(form);
+  // A low CEC is no longer in doubt once the user has named the unit of the lab sheet.
+  const hasOtherCause = review.mismatches.some(({ cause }) => cause !== 'cationsTooLow');
+  return hasOtherCause && changedFields.length > 0 ? review : undefined;
+}

@@ -13,7 +13,7 @@ import { convertFromCanonical } from '../soil/convertUnit';
 import { MEASUREMENT_LIMITS, SAMPLE_DEPTH_RULE } from '../soil/measurementLimits';
 import { getUnitLabel } from '../soil/units';
 import { getDisplayUnit, parseEntry, parseLayer } from './entry';
-import { getFieldName, SOIL_FIELDS, type InputName } from './formFields';
+import { getFieldName, INPUT_NAMES, SOIL_FIELDS, type InputName } from './formFields';
 
 const LIMIT_DIGIT_COUNT = 4;
 
@@ -73,6 +73,17 @@ export function findSaveErrors(form: SampleForm, locale: Locale): FormErrors {
   if (pH !== undefined && !form.pHMethod) errors.pHMethod = t('editor.error.pHMethodRequired');
   if (P !== undefined && !form.pExtractor) errors.pExtractor = t('editor.error.pExtractorRequired');
   return errors;
+}
+
+/** A control that cannot take the focus is reached through the input beside it. */
+export function findFirstInvalidInput(errors: FormErrors): InputName | undefined {
+  const errorsByInput: FormErrors = {
+    ...errors,
+    depthText: errors.depthText ?? errors.sampledAt,
+    'topsoil.pH': errors['topsoil.pH'] ?? errors.pHMethod,
+    'topsoil.P': errors['topsoil.P'] ?? errors.pExtractor,
+  };
+  return INPUT_NAMES.find((name) => errorsByInput[name]);
 }
 
 /** A lab method belongs to the analysis only together with its value. */

@@ -8,6 +8,7 @@ import { formatDose, formatLayer, formatNeed, formatTotal } from './formatAmount
 import { formatCriterion, type FormattedCriterion } from './formatCriterion';
 import { formatExtent, formatGeometry } from './formatGeometry';
 import type { FormattedValue } from './formatSoilValue';
+import { formatVerdict } from './formatVerdict';
 
 export interface Figure {
   label: string;
@@ -102,17 +103,18 @@ function formatLimingOutcome(
     title: t('report.outcome.title.liming'),
     need: formatLimingNeed(recommendation, locale),
     quantities: formatQuantities(recommendation, locale),
-    verdict: recommendation.need.needTha === 0 ? t('calculation.limingNotRequired') : undefined,
+    verdict: formatVerdict(recommendation, locale),
     explanation: formatSaturation(recommendation, locale),
     criteria: [],
   };
 }
 
 function formatGypsumOutcome(
-  { need, inputs }: GypsumRecommendation,
+  recommendation: GypsumRecommendation,
   locale: Locale,
 ): FormattedOutcome {
   const { t } = locale;
+  const { need, inputs } = recommendation;
   const { needTha, indication } = need;
   const isEstimate = indication === 'notAssessed';
   const label = isEstimate
@@ -124,9 +126,7 @@ function formatGypsumOutcome(
     title: t(`report.outcome.title.${isEstimate ? 'gypsumEstimate' : 'gypsum'}`),
     need: { label, value: formatNeed(needTha, locale), shares: [] },
     quantities: [],
-    verdict: t(
-      indication === 'notIndicated' ? 'calculation.gypsumNotRequired' : `gypsum.${indication}`,
-    ),
+    verdict: formatVerdict(recommendation, locale),
     explanation: t(`report.outcome.indication.${explanationKey}`),
     criteria: need.criteria.map((criterion) => formatCriterion(criterion, locale)),
   };

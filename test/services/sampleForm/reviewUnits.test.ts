@@ -1,6 +1,6 @@
 import { convertToUnits, relabelUnits } from '../../../src/services/sampleForm/editSampleForm';
 import { parseLayer } from '../../../src/services/sampleForm/entry';
-import { reviewUnits } from '../../../src/services/sampleForm/reviewUnits';
+import { reviewReading, reviewUnits } from '../../../src/services/sampleForm/reviewUnits';
 import { UNIT_PRESETS } from '../../../src/services/soil/units';
 import { CMOLC_SAMPLES, LAB_SAMPLES, MMOLC_SAMPLES } from '../../fixtures/labSamples';
 import { typeForm } from '../../fixtures/typeForm';
@@ -150,6 +150,20 @@ describe('cations that fit both a rich soil in cmolc and a sandy one in mmolc', 
     expect(readings.map(({ form }) => parseLayer(form.topsoil))).toEqual([
       { K: 312.8, Ca: 7, Mg: 3, Al: 3, HAl: 19, clayPct: 11 },
       { K: 31.28, Ca: 0.7, Mg: 0.3, Al: 0.3, HAl: 1.9, clayPct: 11 },
+    ]);
+  });
+});
+
+describe('a chosen reading', () => {
+  test('is not questioned for a low CEC once its unit is named', () => {
+    const form = typeForm({ topsoil: { Ca: '7', Mg: '3', K: '20', HAl: '15', clayPct: '110' } });
+    expect(reviewReading(getReading(form, 'mmolc/dm3'))).toBeUndefined();
+  });
+
+  test('is questioned for a mismatch that it leaves', () => {
+    const form = typeForm({ topsoil: { Al: '45', HAl: '38' } });
+    expect(reviewReading(getReading(form, 'mmolc/dm3'))?.mismatches).toEqual([
+      { layer: 'topsoil', cause: 'alAboveHAl' },
     ]);
   });
 });

@@ -4,21 +4,18 @@ import Stone from 'lucide-react-native/icons/stone';
 
 import { Chip } from '../../../components/Chip';
 import type { Calculation } from '../../../services/records/recommendation';
+import { formatVerdict } from '../../../services/text/formatVerdict';
 import { useLocale } from '../../../utils/i18n/useLocale';
 
-/** The state of a gypsum indication, or "Liming not required". A liming need above 0 has none. */
+const CHIP_PROPS = {
+  indicated: { rating: 'poor', icon: Stone },
+  notIndicated: { rating: 'good', icon: Check },
+  notAssessed: { rating: 'fair', icon: CircleDashed },
+} as const;
+
 export function VerdictChip({ calculation }: { calculation: Calculation }) {
-  const { t } = useLocale();
-  if (calculation.kind === 'liming') {
-    if (calculation.need.needTha > 0) return null;
-    return <Chip rating="good" icon={Check} label={t('calculation.limingNotRequired')} />;
-  }
-  switch (calculation.need.indication) {
-    case 'indicated':
-      return <Chip rating="poor" icon={Stone} label={t('gypsum.indicated')} />;
-    case 'notIndicated':
-      return <Chip rating="good" icon={Check} label={t('calculation.gypsumNotRequired')} />;
-    case 'notAssessed':
-      return <Chip rating="fair" icon={CircleDashed} label={t('gypsum.notAssessed')} />;
-  }
+  const label = formatVerdict(calculation, useLocale());
+  if (label === undefined) return null;
+  const indication = calculation.kind === 'gypsum' ? calculation.need.indication : 'notIndicated';
+  return <Chip label={label} {...CHIP_PROPS[indication]} />;
 }
