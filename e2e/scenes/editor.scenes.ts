@@ -40,6 +40,16 @@ defineScene('editor-empty', async ({ page, app, t }) => {
 
 defineScene('editor-filled', (scene) => openNewSample(scene, CMOLC_TEXTS));
 
+defineScene('editor-longest-classes', async ({ page, app, t }) => {
+  await app.open({ preferences: { pHMethod: 'cacl2' } });
+  await pressButton(page, t('common.addSample'));
+  await fillAnalysis(
+    page,
+    { K: '150', Ca: '12,28', Mg: '4', Al: '0', HAl: '0', clayPct: '70', pH: '6,8' },
+    t,
+  );
+});
+
 defineScene('editor-subsoil', async ({ page, app, t }) => {
   const subsoil = { K: 39.1, Ca: 0.4, Mg: 0.2, Al: 0.8, HAl: 4.3, clayPct: 62 };
   await app.open({ samples: [buildSample({ subsoil })] });

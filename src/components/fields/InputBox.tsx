@@ -104,7 +104,7 @@ const useStyles = createStyles((colors) => ({
   // Tall enough for one line at the largest font scale.
   inputArea: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignSelf: 'stretch' },
   input: {
-    // With a size that does not depend on its text, a keystroke needs no layout of the form.
+    // Its size does not depend on its text, so a keystroke leaves the form's layout as it is.
     position: 'absolute',
     top: 0,
     left: 0,

@@ -92,7 +92,7 @@ export function UnitSelector<Value extends string>({
 
 const useStyles = createStyles((colors) => ({
   selector: {
-    minWidth: MIN_TOUCH_SIZE,
+    minWidth: 54,
     minHeight: MIN_TOUCH_SIZE,
     alignSelf: 'stretch',
     justifyContent: 'center',
@@ -105,7 +105,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
   },
   wheelItem: { color: colors.textPrimary, fontFamily: FONTS.regular },
   // The system's dropdown cannot be styled, so it is a transparent overlay that receives the tap.

@@ -5,6 +5,7 @@ import {
 } from '../../components/SoilIndexStrip';
 import type { UnitPrefs } from '../../services/soil/units';
 import { useEditorState } from './editorContext';
+import { LayoutBoundary } from './LayoutBoundary';
 
 function LiveValue({ index, unitPrefs }: { index: DisplayedIndex; unitPrefs: UnitPrefs }) {
   const value = useEditorState(({ indices }) => indices[index]);
@@ -14,9 +15,11 @@ function LiveValue({ index, unitPrefs }: { index: DisplayedIndex; unitPrefs: Uni
 export function LiveIndices() {
   const unitPrefs = useEditorState(({ form }) => form.unitPrefs);
   return (
-    <SoilIndexStrip
-      unitPrefs={unitPrefs}
-      renderValue={(index) => <LiveValue index={index} unitPrefs={unitPrefs} />}
-    />
+    <LayoutBoundary>
+      <SoilIndexStrip
+        unitPrefs={unitPrefs}
+        renderValue={(index) => <LiveValue index={index} unitPrefs={unitPrefs} />}
+      />
+    </LayoutBoundary>
   );
 }

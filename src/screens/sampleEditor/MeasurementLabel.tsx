@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AttributeLabel } from '../../components/AttributeLabel';
 import { Chip } from '../../components/Chip';
 import { Text } from '../../components/Text';
+import { SPACING } from '../../components/theme/metrics';
 import { classifyTexture } from '../../services/fertility/classifyTexture';
 import type { FertilityAttribute } from '../../services/fertility/fertilityAttribute';
 import type { SoilAttribute, SoilField } from '../../services/soil/analysis';
@@ -10,8 +11,11 @@ import { formatClassName } from '../../services/text/formatFertilityClass';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { useEditorState } from './editorContext';
 
-/** Transparent text that gives every label the same width, which grows with the phone's text size. */
-const LABEL_SIZER = '0'.repeat(15);
+/**
+ * Transparent text that gives every label the same size, which grows with the phone's text size.
+ * It is as wide as the longest class chip and, with its padding, as tall as a name over a chip.
+ */
+const LABEL_SIZER = `${'0'.repeat(16)}\n0`;
 
 function TextureChip({ layer }: { layer: SoilField['layer'] }) {
   const { t } = useLocale();
@@ -59,20 +63,23 @@ export function MeasurementLabel({ field }: { field: SoilField }) {
       <Text aria-hidden variant="caption" style={styles.sizer}>
         {LABEL_SIZER}
       </Text>
-      <AttributeLabel symbol={symbol} name={name} />
-      <ClassChip {...field} />
+      <View style={styles.content}>
+        <AttributeLabel symbol={symbol} name={name} />
+        <ClassChip {...field} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // As tall as with its chip, so that the first digit does not move the field.
-  label: {
-    maxWidth: '100%',
-    minHeight: 48,
+  label: { maxWidth: '100%' },
+  sizer: { paddingVertical: 6, opacity: 0 },
+  // Out of the flow, so that a chip that appears or changes moves no field.
+  content: {
+    ...StyleSheet.absoluteFill,
+    right: -SPACING.xs,
     alignItems: 'flex-start',
     justifyContent: 'center',
     gap: 2,
   },
-  sizer: { height: 0, color: 'transparent', marginBottom: -2 },
 });

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
   field: { gap: SPACING.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
   input: { flexGrow: 1, flexBasis: 156 },
-  unitSelector: { minWidth: 102 },
+  unitSelector: { minWidth: 95 },
 });
