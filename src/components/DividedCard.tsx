@@ -7,16 +7,12 @@ import { Divider } from './Divider';
 export function DividedCard({ children }: { children: ReactNode }) {
   return (
     <Card isFlush>
-      {Children.map(
-        children,
-        (row, index) =>
-          row && (
-            <>
-              {index > 0 && <Divider />}
-              {row}
-            </>
-          ),
-      )}
+      {Children.map(Children.toArray(children), (row, index) => (
+        <>
+          {index > 0 && <Divider />}
+          {row}
+        </>
+      ))}
     </Card>
   );
 }

@@ -104,7 +104,7 @@ const useStyles = createStyles((colors) => ({
   // Tall enough for one line at the largest font scale.
   inputArea: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignSelf: 'stretch' },
   input: {
-    // Its size does not depend on its text, so a keystroke leaves the form's layout as it is.
+    // With an exact size, the layout does not measure the text after each keystroke.
     position: 'absolute',
     top: 0,
     left: 0,

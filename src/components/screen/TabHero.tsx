@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingTop: SPACING.md,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga would give this only flexible child a basis of 0 and never wrap the row.
+  titles: { flexGrow: 1, maxWidth: '100%' },
   brand: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -39,5 +39,6 @@ export function SizePrompt({ state: { form, selectUnit } }: { state: QuantityFor
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  prompt: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
+  // With flexShrink, Yoga would give this only flexible child a basis of 0 and never wrap the row.
+  prompt: { flexGrow: 1, maxWidth: '100%', paddingVertical: SPACING.xs },
 });

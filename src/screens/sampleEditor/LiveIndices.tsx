@@ -5,7 +5,6 @@ import {
 } from '../../components/SoilIndexStrip';
 import type { UnitPrefs } from '../../services/soil/units';
 import { useEditorState } from './editorContext';
-import { LayoutBoundary } from './LayoutBoundary';
 
 function LiveValue({ index, unitPrefs }: { index: DisplayedIndex; unitPrefs: UnitPrefs }) {
   const value = useEditorState(({ indices }) => indices[index]);
@@ -15,11 +14,9 @@ function LiveValue({ index, unitPrefs }: { index: DisplayedIndex; unitPrefs: Uni
 export function LiveIndices() {
   const unitPrefs = useEditorState(({ form }) => form.unitPrefs);
   return (
-    <LayoutBoundary>
-      <SoilIndexStrip
-        unitPrefs={unitPrefs}
-        renderValue={(index) => <LiveValue index={index} unitPrefs={unitPrefs} />}
-      />
-    </LayoutBoundary>
+    <SoilIndexStrip
+      unitPrefs={unitPrefs}
+      renderValue={(index) => <LiveValue index={index} unitPrefs={unitPrefs} />}
+    />
   );
 }

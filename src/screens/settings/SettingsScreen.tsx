@@ -3,7 +3,7 @@ import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Info from 'lucide-react-native/icons/info';
 
 import { Card } from '../../components/Card';
-import { Divider } from '../../components/Divider';
+import { DividedCard } from '../../components/DividedCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { TabHeader } from '../../components/screen/TabHeader';
@@ -24,21 +24,20 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
     <Screen header={<TabHeader title={t('common.tabs.settings')} />}>
       <TechnicianSection onEdit={() => navigation.navigate('Technician')} />
       <Section title={t('settings.units.section')}>
-        <Card isFlush>
+        <DividedCard>
           <ListRow
             icon={FlaskConical}
             title={t('settings.units.title')}
             subtitle={findUnitPreset(defaultUnits) ? unit : t('settings.units.custom', { unit })}
             onPress={() => navigation.navigate('DefaultUnits')}
           />
-          <Divider />
           <ListRow
             icon={ArrowRightLeft}
             title={t('converter.title')}
             subtitle={t('settings.converterHint')}
             onPress={() => navigation.navigate('UnitConverter')}
           />
-        </Card>
+        </DividedCard>
       </Section>
       <LanguageSection />
       <Card isFlush>

@@ -194,6 +194,7 @@ export const PAGE_STYLES = html`<style>
     font-size: 0.95em;
   }
   .step-formula {
+    padding-right: 1.2em;
     font-size: 0.9em;
   }
   sup {
