@@ -1,4 +1,5 @@
 import {
+  act,
   configure,
   fireEvent,
   render,
@@ -57,6 +58,6 @@ export async function selectUnit(label, value) {
     fireEvent(screen.getByTestId('unit-picker'), 'valueChange', value);
     await pressButton('Done');
   } else {
-    fireEvent(screen.getByLabelText(label), 'valueChange', value);
+    await act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value));
   }
 }
