@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { SPACING } from '../../components/theme/metrics';
 import { classifyTexture } from '../../services/fertility/classifyTexture';
 import type { FertilityAttribute } from '../../services/fertility/fertilityAttribute';
-import type { SoilAttribute, SoilField } from '../../services/soil/analysis';
+import type { SoilAttribute, SoilField, SoilLayer } from '../../services/soil/analysis';
 import { formatClassName } from '../../services/text/formatFertilityClass';
 import { useLocale } from '../../utils/i18n/useLocale';
 import { useEditorState } from './editorContext';
@@ -17,7 +17,7 @@ import { useEditorState } from './editorContext';
  */
 const LABEL_SIZER = `${'0'.repeat(16)}\n0`;
 
-function TextureChip({ layer }: { layer: SoilField['layer'] }) {
+function TextureChip({ layer }: { layer: SoilLayer }) {
   const { t } = useLocale();
   const texture = useEditorState(({ layers, errors }) => {
     const { clayPct } = layers[layer];

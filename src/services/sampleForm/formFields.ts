@@ -1,6 +1,11 @@
-import { SOIL_ATTRIBUTES, SUBSOIL_ATTRIBUTES, type SoilField } from '../soil/analysis';
+import {
+  SOIL_ATTRIBUTES,
+  SUBSOIL_ATTRIBUTES,
+  type SoilField,
+  type SoilLayer,
+} from '../soil/analysis';
 
-type SoilFieldName = `${SoilField['layer']}.${SoilField['attribute']}`;
+type SoilFieldName = `${SoilLayer}.${SoilField['attribute']}`;
 
 export const SOIL_FIELDS: readonly SoilField[] = [
   ...SOIL_ATTRIBUTES.map((attribute) => ({ layer: 'topsoil' as const, attribute })),
