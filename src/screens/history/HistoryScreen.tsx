@@ -1,12 +1,9 @@
-import { FlatList } from 'react-native';
-
-import { Card } from '../../components/Card';
+import { CardList } from '../../components/CardList';
 import { LoadErrorNotice } from '../../components/LoadErrorNotice';
 import { LoadErrorState } from '../../components/LoadErrorState';
 import { LoadingState } from '../../components/LoadingState';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
-import { LIST_WINDOW_SIZE, PAGE_CONTENT_STYLE } from '../../components/theme/metrics';
 import { useSample } from '../../store/hooks';
 import { useLocale } from '../../utils/i18n/useLocale';
 import type { ScreenProps } from '../navigation/routes';
@@ -32,17 +29,12 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
           {status === 'failed' && <LoadErrorState onRetry={reload} />}
         </>
       ) : (
-        <FlatList
+        <CardList
           testID="history-list"
           data={entries}
           initialNumToRender={7}
-          windowSize={LIST_WINDOW_SIZE}
           keyExtractor={(entry) => entry.recommendation.id}
-          renderItem={({ item }) => (
-            <Card isFlush>
-              <HistoryRow entry={item} sample={sample} />
-            </Card>
-          )}
+          renderRow={(entry) => <HistoryRow entry={entry} sample={sample} />}
           onEndReached={loadNextPage}
           ListFooterComponent={
             <>
@@ -50,7 +42,6 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
               {status === 'failed' && <LoadErrorNotice onRetry={reload} />}
             </>
           }
-          contentContainerStyle={PAGE_CONTENT_STYLE}
         />
       )}
     </Screen>

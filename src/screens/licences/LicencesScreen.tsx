@@ -1,43 +1,37 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Card } from '../../components/Card';
+import { CardList } from '../../components/CardList';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlays/Sheet';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenHeader } from '../../components/screen/ScreenHeader';
 import { Text } from '../../components/Text';
-import { LIST_WINDOW_SIZE, PAGE_CONTENT_STYLE, SPACING } from '../../components/theme/metrics';
+import { SPACING } from '../../components/theme/metrics';
 import { useLocale } from '../../utils/i18n/useLocale';
 // `npm run licences` writes this file.
 import licences from './licences.json';
-
-const LIST_STYLE = { ...PAGE_CONTENT_STYLE, gap: SPACING.sm };
 
 export function LicencesScreen() {
   const { t } = useLocale();
   const [openLicence, setOpenLicence] = useState<(typeof licences)[number]>();
   return (
     <Screen header={<ScreenHeader title={t('about.licences.title')} />} isScrollable={false}>
-      <FlatList
+      <CardList
         data={licences}
         initialNumToRender={11}
-        windowSize={LIST_WINDOW_SIZE}
         keyExtractor={({ name }) => name}
-        contentContainerStyle={LIST_STYLE}
         ListHeaderComponent={
           <Text variant="caption" color="textSecondary" style={styles.hint}>
             {t('about.licences.hint')}
           </Text>
         }
-        renderItem={({ item }) => (
-          <Card isFlush>
-            <ListRow
-              title={item.name}
-              subtitle={item.spdxId}
-              onPress={() => setOpenLicence(item)}
-            />
-          </Card>
+        renderRow={(licence) => (
+          <ListRow
+            title={licence.name}
+            subtitle={licence.spdxId}
+            onPress={() => setOpenLicence(licence)}
+          />
         )}
       />
       {openLicence && (
@@ -54,5 +48,5 @@ export function LicencesScreen() {
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.xs },
+  hint: { paddingHorizontal: SPACING.xs, paddingBottom: SPACING.md },
 });
