@@ -27,6 +27,8 @@ function findSmallTouchTargets(page: Page): Promise<string[]> {
     .evaluateAll(
       (controls: HTMLElement[], minSize) =>
         controls
+          // A virtualized list can unmount a row after the locator has matched it.
+          .filter((control) => control.isConnected)
           .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
           .map((control) => `touch-target: ${control.ariaLabel ?? control.textContent}`),
       MIN_TOUCH_SIZE,
