@@ -10,14 +10,8 @@ import { SPACING } from './theme/metrics';
 const DISPLAYED_INDICES = ['sumOfBases', 'cecPh7', 'baseSaturationPct', 'alSaturationPct'] as const;
 export type DisplayedIndex = (typeof DISPLAYED_INDICES)[number];
 
-/** The four columns share one line, which has no room for larger text. */
-const MAX_FONT_SCALE = 1.2;
-
-const PERCENT_SIGN = (
-  <Text variant="small" color="textSecondaryOnInverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-    {' %'}
-  </Text>
-);
+/** The largest scale at which "999,99" fits its column on a screen 320 points wide. */
+const MAX_FONT_SCALE = 1.1;
 
 interface SoilIndexValueProps {
   index: DisplayedIndex;
@@ -27,12 +21,9 @@ interface SoilIndexValueProps {
 
 export function SoilIndexValue({ index, value, unitPrefs }: SoilIndexValueProps) {
   const locale = useLocale();
-  const formatted =
-    value === undefined ? undefined : formatSoilIndex(index, value, unitPrefs, locale);
   return (
     <Text variant="metric" color="textOnInverse" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {formatted?.text ?? '–'}
-      {formatted?.unit === '%' && PERCENT_SIGN}
+      {value === undefined ? '–' : formatSoilIndex(index, value, unitPrefs, locale).text}
     </Text>
   );
 }
@@ -63,7 +54,7 @@ export function SoilIndexStrip({ unitPrefs, renderValue }: SoilIndexStripProps) 
               color="textSecondaryOnInverse"
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
-              {unit === '%' ? symbol : `${symbol} ${unit.replace('/dm³', '')}`}
+              {`${symbol} ${unit.replace('/dm³', '')}`}
             </Text>
             {renderValue(index)}
           </View>

@@ -27,7 +27,10 @@ export const TEXT_VARIANTS = {
 } as const satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
-/** The phone's text size setting applies up to 200 %, and less to text that is already large. */
+/**
+ * The phone's text size setting applies up to 200 %, and less to text that is already large.
+ * Android does not apply this limit to `lineHeight`, so a `Text` must not have a fixed height.
+ */
 export function getMaxFontScale(fontSize: number): number {
   if (fontSize >= 34) return 1.2;
   return fontSize >= 19 ? 1.6 : 2;

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { FieldError } from '../../components/fields/FieldError';
-import { InputBox } from '../../components/fields/InputBox';
+import { InputBox, type InputBoxProps } from '../../components/fields/InputBox';
 import { UnitSelector } from '../../components/fields/UnitSelector';
 import { useDebouncedError } from '../../components/fields/useDebouncedError';
 import { SPACING } from '../../components/theme/metrics';
@@ -43,35 +43,43 @@ const AttributeUnit = memo(function AttributeUnit({
   );
 });
 
-function MeasurementInput({ field, isInvalid }: { field: SoilField; isInvalid: boolean }) {
+interface MeasurementInputProps extends Pick<InputBoxProps, 'label' | 'isInvalid' | 'trailing'> {
+  field: SoilField;
+}
+
+/** The only part of a row that renders on each keystroke. */
+function MeasurementInput({ field, ...boxProps }: MeasurementInputProps) {
   const locale = useLocale();
-  const { t } = locale;
   const { fieldProps, actions } = useEditor();
-  const { layer, attribute } = field;
-  const name = t(`soil.name.${attribute}`);
-  const label = layer === 'subsoil' ? t('editor.subsoilField', { name }) : name;
   return (
     <InputBox
       {...fieldProps[getFieldName(field)]}
-      label={label}
+      {...boxProps}
       inputMode="decimal"
       textAlign={TEXT_ALIGN}
       value={useEditorState(({ form }) => getEntryText(form, field, locale))}
-      isInvalid={isInvalid}
       onChangeText={(text) => actions.updateForm((form) => setEntryText(form, field, text))}
-      trailing={attribute !== 'pH' && <AttributeUnit attribute={attribute} name={label} />}
       style={styles.input}
     />
   );
 }
 
 export function MeasurementRow({ field }: { field: SoilField }) {
+  const { t } = useLocale();
+  const { layer, attribute } = field;
+  const name = t(`soil.name.${attribute}`);
+  const label = layer === 'subsoil' ? t('editor.subsoilField', { name }) : name;
   const error = useDebouncedError(useEditorState(({ errors }) => errors[getFieldName(field)]));
   return (
     <View style={styles.field}>
       <View style={styles.row}>
         <MeasurementLabel field={field} />
-        <MeasurementInput field={field} isInvalid={error !== undefined} />
+        <MeasurementInput
+          field={field}
+          label={label}
+          isInvalid={error !== undefined}
+          trailing={attribute !== 'pH' && <AttributeUnit attribute={attribute} name={label} />}
+        />
       </View>
       {error !== undefined && <FieldError message={error} />}
     </View>
