@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
 
 import { Card } from './Card';
-import { LIST_WINDOW_SIZE, PAGE_CONTENT_STYLE, SPACING } from './theme/metrics';
+import { LIST_CONTENT_STYLE, LIST_WINDOW_SIZE, SPACING } from './theme/metrics';
 
 interface CardListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'> {
   renderRow(item: Item): ReactNode;
@@ -13,7 +13,7 @@ export function CardList<Item>({ renderRow, ...listProps }: CardListProps<Item>)
   return (
     <FlatList
       windowSize={LIST_WINDOW_SIZE}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={LIST_CONTENT_STYLE}
       renderItem={({ item }) => (
         <View style={styles.cell}>
           <Card isFlush>{renderRow(item)}</Card>
@@ -25,8 +25,5 @@ export function CardList<Item>({ renderRow, ...listProps }: CardListProps<Item>)
 }
 
 const styles = StyleSheet.create({
-  // FlatList estimates offsets from the cells' heights, so the spacing belongs inside each cell.
-  // With a `gap` it mounts too many rows and then unmounts them.
-  content: { ...PAGE_CONTENT_STYLE, gap: 0 },
   cell: { paddingBottom: SPACING.md },
 });

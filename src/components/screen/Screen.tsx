@@ -20,7 +20,7 @@ interface ScreenProps {
   summary?: ReactNode;
   /** The primary action, fixed above the bottom inset and the keyboard. */
   footer?: ReactNode;
-  /** Set it to false when the content is a list, and give the list `PAGE_CONTENT_STYLE`. */
+  /** Set it to false when the content is a list, and give the list `LIST_CONTENT_STYLE`. */
   isScrollable?: boolean;
   children: ReactNode;
 }

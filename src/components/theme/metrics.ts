@@ -9,15 +9,20 @@ export const PAGE_MARGIN = SPACING.lg;
 /** Centres content in a readable column on a tablet. */
 export const COLUMN_STYLE = { width: '100%', maxWidth: 640, alignSelf: 'center' } as const;
 
-/** The content container of a screen's scroll view or list. */
-export const PAGE_CONTENT_STYLE = {
+/**
+ * The content container of a virtualized list. It has no `gap`: the list estimates offsets from
+ * its cells' heights, and with a `gap` it mounts too many rows and then unmounts them.
+ */
+export const LIST_CONTENT_STYLE = {
   ...COLUMN_STYLE,
   flexGrow: 1,
   paddingHorizontal: PAGE_MARGIN,
   paddingTop: SPACING.md,
   paddingBottom: SPACING.xl,
-  gap: SPACING.md,
 } as const;
+
+/** The content container of a screen's scroll view. */
+export const PAGE_CONTENT_STYLE = { ...LIST_CONTENT_STYLE, gap: SPACING.md } as const;
 
 /** A long list renders the visible screenful, one above it and one below. */
 export const LIST_WINDOW_SIZE = 3;

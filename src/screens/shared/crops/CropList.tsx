@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { SectionList } from 'react-native';
 
-import { LIST_WINDOW_SIZE, PAGE_CONTENT_STYLE } from '../../../components/theme/metrics';
+import { LIST_CONTENT_STYLE, LIST_WINDOW_SIZE } from '../../../components/theme/metrics';
 import { CROPS_BY_GROUP, type Crop } from '../../../services/crops/crops';
 import { useLocale } from '../../../utils/i18n/useLocale';
 import { CropGroupTitle } from './CropGroupTitle';
@@ -12,7 +12,7 @@ const SECTIONS = CROPS_BY_GROUP.map(({ group, crops }) => ({ group, data: crops 
 export const CROP_SCROLL_PROPS = {
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
-  contentContainerStyle: { ...PAGE_CONTENT_STYLE, gap: 0, paddingTop: 0 },
+  contentContainerStyle: { ...LIST_CONTENT_STYLE, paddingTop: 0 },
 } as const;
 
 export interface CropListProps {
