@@ -26,7 +26,7 @@ async function enlargeText(page: Page): Promise<void> {
     for (const { element, fontSize, lineHeight } of sizes) {
       // Text of a fixed bar carries a lower limit, which only the phone can read from its props.
       let scale = scales[Math.round(fontSize)];
-      if (element.closest('[role=tablist]')) scale = 1.2;
+      if (element.closest('[role=tablist]')) scale = 1.25;
       if (element.closest('[data-testid^=index-]')) scale = 1.1;
       element.style.fontSize = `${fontSize * scale}px`;
       if (lineHeight) element.style.lineHeight = `${lineHeight * scale}px`;
